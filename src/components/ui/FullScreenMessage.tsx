@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { Text } from './Text';
+
+interface Props {
+  /** An icon tile, spinner or illustration. */
+  graphic: ReactNode;
+  title: string;
+  message: string;
+  /** Buttons for the next step. */
+  children?: ReactNode;
+}
+
+/** A centered message that fills its parent and is announced to screen readers. */
+export function FullScreenMessage({ graphic, title, message, children }: Props): ReactElement {
+  useAnnouncement(title);
+  return (
+    <ScrollView contentContainerClassName="grow items-center justify-center gap-6 p-6">
+      {graphic}
+      <View className="max-w-120 gap-2">
+        <Text role="heading" variant="heading" className="text-center">
+          {title}
+        </Text>
+        <Text color="secondary" className="text-center">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+const BORDER_CLASS_NAMES: Record<Tone, string> = {
+  neutral: 'border-border',
+  accent: 'border-accent/30',
+  success: 'border-success/30',
+  warning: 'border-warning/30',
+  error: 'border-error/30',
+};
+
+interface Props {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  message?: string;
+  onDismiss?(): void;
+  /** Buttons for the next step. */
+  children?: ReactNode;
+}
+
+/** A status or error card. Screen readers announce it when it appears or its title changes. */
+export function Notice({ icon, tone, title, message, onDismiss, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(title);
+  return (
+    <View className={`flex-row gap-4 rounded-card border bg-card p-4 ${BORDER_CLASS_NAMES[tone]}`}>
+      <IconTile icon={icon} tone={tone} />
+      <View className="shrink grow gap-3">
+        <View className="min-h-12 justify-center gap-0.5">
+          <Text variant="action">{title}</Text>
+          {message !== undefined && (
+            <Text variant="caption" color="secondary">
+              {message}
+            </Text>
+          )}
+        </View>
+        {children ? <View className="flex-row flex-wrap gap-3">{children}</View> : null}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          accessibilityLabel={t('actions.dismiss')}
+          onPress={onDismiss}
+          isPlain
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+
+interface Props {
+  /** The left pane, or the top one when stacked. Give its root the `grow` class. */
+  hero: ReactNode;
+  /** The right pane. A child with `mt-auto` sits at its bottom. */
+  children: ReactNode;
+}
+
+/** Two panes that scroll separately, or one scrolling column when the window is narrow. */
+export function TwoPanes({ hero, children }: Props): ReactElement {
+  const { isStacked, isCompact } = useLayout();
+  if (isStacked) {
+    return (
+      <ScrollView className="flex-1" contentContainerClassName="grow gap-6">
+        <View className="grow">{hero}</View>
+        <View className="gap-3">{children}</View>
+      </ScrollView>
+    );
+  }
+  return (
+    <View className={`flex-1 flex-row ${isCompact ? 'gap-6' : 'gap-8'}`}>
+      <View className="flex-[44]">
+        <ScrollView contentContainerClassName="grow">{hero}</ScrollView>
+      </View>
+      <View className="flex-[54]">
+        <ScrollView contentContainerClassName="grow gap-3">{children}</ScrollView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+const transportSchema = z.enum(['wifi', 'hotspot', 'usb']);
+
+export type Transport = z.infer<typeof transportSchema>;
+
+/** Times are epoch milliseconds. */
+export const pairedHostSchema = z.object({
+  /** The fingerprint of `hostPublicKey`. */
+  id: z.string().regex(/^[0-9a-f]{64}$/),
+  displayName: z.string().min(1),
+  hostName: z.string(),
+  hostPublicKey: z.base64(),
+  pairedAt: z.number(),
+  lastConnectedAt: z.number().nullable(),
+  autoConnect: z.boolean(),
+  lastTransport: transportSchema,
+});
+
+export type PairedHost = z.infer<typeof pairedHostSchema>;

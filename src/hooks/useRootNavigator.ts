@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { Session } from '@/domain/session/types';
+import { useServices } from '@/providers/ServicesProvider';
+import { useStores } from '@/providers/StoresProvider';
+
+export type Approval = Extract<Session, { state: 'awaitingApproval' }>;
+
+interface RootNavigatorModel {
+  hasStream: boolean;
+  approval: Approval | null;
+  cancelApproval(): void;
+}
+
+export function useRootNavigator(): RootNavigatorModel {
+  const { systemUi } = useServices();
+  const { session: sessionStore, sessionController } = useStores();
+  const hasStream = useStore(
+    sessionStore,
+    ({ session }) => session.state === 'streaming' || session.state === 'reconnecting',
+  );
+  const approval = useStore(sessionStore, ({ session }) =>
+    session.state === 'awaitingApproval' ? session : null,
+  );
+
+  useEffect(
+    () =>
+      sessionStore.subscribe(({ session }, { session: previousSession }) => {
+        if (session.state === previousSession.state) return;
+        if (session.state === 'failed') systemUi.playHaptic('error');
+        if (session.state === 'streaming' && previousSession.state === 'awaitingApproval') {
+          systemUi.playHaptic('success');
+        }
+      }),
+    [sessionStore, systemUi],
+  );
+
+  return { hasStream, approval, cancelApproval: () => sessionController.disconnect() };
+}

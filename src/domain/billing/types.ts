@@ -1,4 +1,8 @@
-export type ProductId = 'monthly' | 'yearly';
+import type { Subscribable } from '../events';
+
+export const PRODUCT_IDS = ['yearly', 'monthly'] as const;
+
+export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export interface Plan {
   productId: ProductId;
@@ -14,6 +18,7 @@ export interface Entitlement {
   isPro: boolean;
   productId: ProductId | null;
   periodType: 'trial' | 'normal' | null;
+  /** The end of the current period. */
   expiresAt: number | null;
   checkedAt: number;
 }
@@ -26,12 +31,19 @@ export class BillingError extends Error {
   }
 }
 
+export interface BillingEvents {
+  /** The store may answer differently now, as after a redeemed code, a late payment or a refund. */
+  storeUpdated(): void;
+}
+
 /** Store requests reject with a `BillingError`. A resolved `Entitlement` was confirmed online. */
-export interface BillingService {
+export interface BillingService extends Subscribable<BillingEvents> {
   getPlans(): Promise<Plan[]>;
+  /** Subscribes to `productId`, or changes the current subscription to it. */
   purchase(productId: ProductId): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
+  /** Opens the store's page for `productId`, or its list of subscriptions for null. */
   openManage(productId: ProductId | null): Promise<void>;
   openRedeem(): Promise<void>;
 }

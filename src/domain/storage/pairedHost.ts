@@ -4,15 +4,17 @@ const transportSchema = z.enum(['wifi', 'hotspot', 'usb']);
 
 export type Transport = z.infer<typeof transportSchema>;
 
-/** Times are epoch milliseconds. */
+/** Epoch milliseconds, within the range that `Date` can format. */
+const timeSchema = z.number().refine((epochMs) => !Number.isNaN(new Date(epochMs).getTime()));
+
 export const pairedHostSchema = z.object({
   /** The fingerprint of `hostPublicKey`. */
   id: z.string().regex(/^[0-9a-f]{64}$/),
   displayName: z.string().min(1),
   hostName: z.string(),
   hostPublicKey: z.base64(),
-  pairedAt: z.number(),
-  lastConnectedAt: z.number().nullable(),
+  pairedAt: timeSchema,
+  lastConnectedAt: timeSchema.nullable(),
   autoConnect: z.boolean(),
   lastTransport: transportSchema,
 });

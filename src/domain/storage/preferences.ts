@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import type { RecordStorage } from './types';
+
+const PREFERENCES_KEY = 'preferences';
+
 export const PRESSURE_CURVES = ['soft', 'normal', 'firm'] as const;
 export const QUALITIES = ['balanced', 'sharp', 'smooth'] as const;
 
@@ -7,7 +11,7 @@ export type PressureCurve = (typeof PRESSURE_CURVES)[number];
 export type Quality = (typeof QUALITIES)[number];
 
 /** A missing or invalid field takes its default, so it cannot reset the other fields. */
-export const preferencesSchema = z.object({
+const preferencesSchema = z.object({
   pressureCurve: z.enum(PRESSURE_CURVES).catch('normal'),
   hoverCursor: z.boolean().catch(true),
   palmRejection: z.boolean().catch(true),
@@ -23,3 +27,16 @@ export const preferencesSchema = z.object({
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
+
+export async function readPreferences(recordStorage: RecordStorage): Promise<Preferences> {
+  return (
+    (await recordStorage.readRecord(PREFERENCES_KEY, preferencesSchema)) ?? DEFAULT_PREFERENCES
+  );
+}
+
+export function writePreferences(
+  recordStorage: RecordStorage,
+  preferences: Preferences,
+): Promise<void> {
+  return recordStorage.writeRecord(PREFERENCES_KEY, preferences);
+}

@@ -1,4 +1,4 @@
-import { DAY_MS, FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
+import { DAY_MS, FREE_ENTITLEMENT, TRIAL_DURATION_MS } from '@/domain/billing/entitlement';
 import {
   BillingError,
   type BillingEvents,
@@ -20,7 +20,6 @@ interface Subscription {
   expiresAt: number;
 }
 
-const TRIAL_DURATION_MS = 14 * DAY_MS;
 const PERIOD_DURATIONS_MS = { yearly: 365 * DAY_MS, monthly: 30 * DAY_MS };
 const SAMPLE_PRICES: Record<ProductId, Price> = {
   yearly: { localizedPrice: '$19.99', priceMicros: 19_990_000 },

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { type Entitlement, PRODUCT_IDS } from './types';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
-export const GRACE_PERIOD_MS = 3 * DAY_MS;
+export const TRIAL_DURATION_MS = 14 * DAY_MS;
+const GRACE_PERIOD_MS = 3 * DAY_MS;
 
 export const entitlementSchema: z.ZodType<Entitlement> = z.object({
   isPro: z.boolean(),

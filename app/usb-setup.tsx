@@ -1,0 +1,1 @@
+export { UsbSetupScreen as default } from '@/components/usb/UsbSetupScreen';

@@ -1,0 +1,49 @@
+import { DAY_MS } from '@/domain/billing/entitlement';
+import type { Entitlement } from '@/domain/billing/types';
+import { createRecordStorage } from '@/domain/storage/recordStorage';
+import { ENTITLEMENT_KEY } from '@/stores/entitlementStore';
+
+import type { Simulation } from '../simulation';
+import type { Scenario } from './types';
+
+/** Caches a yearly subscription whose period ends `remainingDays` from now, or ended if negative. */
+async function seedCachedPro({ services }: Simulation, remainingDays: number): Promise<void> {
+  const expiresAt = Date.now() + remainingDays * DAY_MS;
+  const entitlement: Entitlement = {
+    isPro: true,
+    productId: 'yearly',
+    periodType: 'normal',
+    expiresAt,
+    checkedAt: Math.min(expiresAt, Date.now()) - DAY_MS,
+  };
+  await createRecordStorage(services.storage).writeRecord(ENTITLEMENT_KEY, entitlement);
+}
+
+function createOfflineProScenario(remainingDays: number): Scenario {
+  return async (simulation) => {
+    await seedCachedPro(simulation, remainingDays);
+    simulation.fakeBilling.setOffline(true);
+  };
+}
+
+export const proScenarios = {
+  'pro-loading': ({ fakeBilling }) => fakeBilling.setPaused(true),
+  'pro-ineligible': ({ fakeBilling }) => fakeBilling.setTrialEligible(false),
+  'pro-pending': ({ fakeBilling }) => fakeBilling.setPurchaseOutcome('pending'),
+  'pro-refused': ({ fakeBilling }) => fakeBilling.setPurchaseOutcome('refused'),
+  'pro-trial': async ({ fakeBilling }) => {
+    await fakeBilling.purchase('yearly');
+  },
+  'pro-subscribed': ({ fakeBilling }) => fakeBilling.grantSubscription(),
+  'pro-restorable': ({ fakeBilling }) => fakeBilling.addRestorableSubscription(),
+  'pro-expired': async (simulation) => {
+    await seedCachedPro(simulation, -10);
+    simulation.fakeBilling.setTrialEligible(false);
+  },
+  'pro-offline': ({ fakeBilling }) => fakeBilling.setOffline(true),
+  'pro-offline-cached': createOfflineProScenario(200),
+  'pro-offline-grace': createOfflineProScenario(-1),
+  'pro-offline-lapsed': createOfflineProScenario(-10),
+  'pro-store-unavailable': ({ fakeBilling }) => fakeBilling.setStoreAvailable(false),
+  'pro-no-store-pages': ({ fakeBilling }) => fakeBilling.setCanOpenPages(false),
+} satisfies Record<string, Scenario>;

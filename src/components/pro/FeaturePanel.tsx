@@ -1,0 +1,48 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { colors } from '@/theme/tokens';
+
+import { Flourish } from '../illustrations/Flourish';
+import { Text } from '../ui/Text';
+import { FeatureList } from './FeatureList';
+
+interface Props {
+  isUnlocked: boolean;
+  isInSheet?: boolean;
+}
+
+export function FeaturePanel({ isUnlocked, isInSheet = false }: Props): ReactElement {
+  const { t } = useTranslation('pro');
+  const { isShort, isStacked } = useLayout();
+  const isDense = isShort || isStacked || isInSheet;
+  return (
+    <View
+      className={`grow overflow-hidden rounded-panel border border-accent/20 bg-panel ${isDense ? 'gap-3 p-5' : 'gap-5 p-8'}`}
+    >
+      <LinearGradient
+        colors={[colors['accent-tint'], colors.panel]}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.6, y: 0.8 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {!isInSheet && (
+        <View className="grow items-center justify-center">
+          <View className={`w-full ${isDense ? 'max-w-52' : 'max-w-100'}`}>
+            <Flourish />
+          </View>
+        </View>
+      )}
+      <Text role="heading" variant={isDense ? 'subheading' : 'heading'}>
+        {t('features.title')}
+      </Text>
+      <FeatureList isUnlocked={isUnlocked} isDense={isDense} />
+      <Text variant="caption" color="muted" className={isInSheet ? 'mt-auto' : 'mt-0'}>
+        {t('features.freeNote')}
+      </Text>
+    </View>
+  );
+}

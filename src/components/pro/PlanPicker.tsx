@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Plan } from '@/domain/billing/types';
+import { getYearlySavingPercent } from '@/domain/billing/yearlySaving';
+import type { ProScreenModel } from '@/hooks/useProScreen';
+
+import { Section } from '../ui/Section';
+import { PaymentSchedule } from './PaymentSchedule';
+import { PlanCard } from './PlanCard';
+import { PurchaseButton } from './PurchaseButton';
+
+interface Props {
+  model: ProScreenModel;
+  plans: Plan[];
+  trialEndsAt: number;
+  hasSchedule: boolean;
+}
+
+export function PlanPicker({ model, plans, trialEndsAt, hasSchedule }: Props): ReactElement {
+  const { t } = useTranslation('pro');
+  const { isPro, currentProductId, selectedProductId, activeRequest } = model;
+  const savingPercent = getYearlySavingPercent(plans);
+  const selectedPlan = plans.find(({ productId }) => productId === selectedProductId);
+  const label = t(isPro ? 'plans.change' : 'plans.choose');
+  return (
+    <>
+      <Section label={label} className="grow">
+        <View role="radiogroup" aria-label={label} className="grow flex-row gap-3">
+          {plans.map((plan) => (
+            <PlanCard
+              key={plan.productId}
+              plan={plan}
+              savingPercent={plan.productId === 'yearly' ? savingPercent : null}
+              isCurrent={plan.productId === currentProductId}
+              isSelected={plan === selectedPlan}
+              isDisabled={activeRequest === 'purchase'}
+              onSelect={() => model.selectProduct(plan.productId)}
+            />
+          ))}
+        </View>
+      </Section>
+      {selectedPlan && hasSchedule && (
+        <PaymentSchedule plan={selectedPlan} trialEndsAt={trialEndsAt} />
+      )}
+      {selectedPlan && (
+        <PurchaseButton plan={selectedPlan} currentProductId={currentProductId} requests={model} />
+      )}
+    </>
+  );
+}

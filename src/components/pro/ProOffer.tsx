@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { useProScreen } from '@/hooks/useProScreen';
+
+import { FeaturePanel } from './FeaturePanel';
+import { SubscriptionPane } from './SubscriptionPane';
+
+/** The Pro screen's content for a `Sheet`, so that buying does not leave the screen below it. */
+export function ProOffer(): ReactElement {
+  const { isStacked } = useLayout();
+  const model = useProScreen();
+  return (
+    <View className={`gap-6 ${isStacked ? 'flex-col' : 'flex-row'}`}>
+      <View className={isStacked ? 'flex-none' : 'flex-[42]'}>
+        <FeaturePanel isUnlocked={model.isPro} isInSheet />
+      </View>
+      <View className={`gap-3 ${isStacked ? 'flex-none' : 'flex-[58]'}`}>
+        <SubscriptionPane model={model} isDense />
+      </View>
+    </View>
+  );
+}

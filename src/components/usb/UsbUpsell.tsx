@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+
+import { FeatureList } from '../pro/FeatureList';
+import { ProOffer } from '../pro/ProOffer';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TwoPanes } from '../ui/TwoPanes';
+import { UsbHero } from './UsbHero';
+
+/** The locked state. A purchase in its sheet replaces it with the steps. */
+export function UsbUpsell(): ReactElement {
+  const { t } = useTranslation('usb');
+  const { isShort } = useLayout();
+  const [isOfferOpen, setIsOfferOpen] = useState(false);
+  return (
+    <>
+      <TwoPanes hero={<UsbHero state="idle" />}>
+        <Card className={`grow justify-center ${isShort ? 'gap-5 p-6' : 'gap-8 p-10'}`}>
+          <View className="flex-row items-center gap-4">
+            <IconTile icon="lock-closed" tone="warning" isLarge />
+            <View className="flex-1 gap-0.5">
+              <Text role="heading" variant="heading">
+                {t('locked.title')}
+              </Text>
+              <Text color="secondary">{t('locked.message')}</Text>
+            </View>
+          </View>
+          <View className="h-px bg-border" />
+          <FeatureList isUnlocked={false} isDense={isShort} />
+        </Card>
+        <Button
+          label={t('locked.action')}
+          icon="sparkles"
+          variant="primary"
+          isLarge
+          onPress={() => setIsOfferOpen(true)}
+        />
+      </TwoPanes>
+      {isOfferOpen && (
+        <Sheet
+          title={t('locked.sheetTitle')}
+          maxWidthDp={960}
+          onClose={() => setIsOfferOpen(false)}
+        >
+          <ProOffer />
+        </Sheet>
+      )}
+    </>
+  );
+}

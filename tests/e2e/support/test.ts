@@ -1,0 +1,18 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** Playwright's `test`, which also fails on an uncaught exception or a console error in the page. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errorMessages.push(message.text());
+    });
+    // A development server would reload the page whenever a file is saved.
+    if (process.env.PREVIEW_URL) await page.routeWebSocket(/\/(hot|message)/, () => {});
+    await runTest(page);
+    expect(errorMessages, 'page errors and console errors').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,18 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { DiscoveredHost, PermissionStatus } from '@/domain/discovery/types';
-import type { Session, SessionController, StreamStatistics } from '@/domain/session/types';
+import type { SessionController, SessionSnapshot } from '@/domain/session/types';
 import type { PairedHost } from '@/domain/storage/pairedHost';
 import type { Preferences } from '@/domain/storage/preferences';
 
 import type { EntitlementState } from './entitlementStore';
 
-export interface SessionState {
-  session: Session;
-  /** Replaced at most twice a second, and without replacing `session`. Null until measured. */
-  statistics: StreamStatistics | null;
-  isFolded: boolean;
-}
+export type SessionState = SessionSnapshot;
 
 export interface DiscoveredHostsState {
   /** In order of first appearance. Replaced only when more than `seenAt` changes. */

@@ -6,6 +6,7 @@ import type { StreamConfig } from '../video/types';
 
 export type SessionErrorCode = Exclude<LinkErrorCode, 'cancelled'> | 'videoUnsupported';
 
+/** `hostId` and `hostName` are empty for a `versionMismatch` over USB, which precedes the handshake. */
 export interface SessionHost {
   /** The host's fingerprint. */
   hostId: string;
@@ -25,10 +26,16 @@ export interface ActiveStream extends SessionHost {
   pairingCode: string | null;
 }
 
+export interface Countdown {
+  hostId: string;
+  /** Epoch milliseconds. */
+  endsAt: number;
+}
+
 /** Times are epoch milliseconds. */
 export type Session =
   | { state: 'idle' }
-  | { state: 'discovering'; countdown: { hostId: string; endsAt: number } | null }
+  | { state: 'discovering'; countdown: Countdown | null }
   /** `retryCount` is 0 during the first attempt, then counts the failed ones. */
   | ({ state: 'connecting'; retryCount: number } & SessionHost)
   | ({ state: 'awaitingApproval'; pairingCode: string; expiresAt: number } & SessionHost)
@@ -43,6 +50,15 @@ export type Session =
       /** For `identityChanged`: the paired host to forget. It differs from `hostId` on a name clash. */
       conflictingHostId: string | null;
     } & SessionHost);
+
+export type FailedSession = Extract<Session, { state: 'failed' }>;
+
+export interface SessionSnapshot {
+  session: Session;
+  /** Replaced at most twice a second, and without replacing `session`. Null until measured. */
+  statistics: StreamStatistics | null;
+  isFolded: boolean;
+}
 
 export interface StreamStatistics {
   latencyMs: number;

@@ -1,8 +1,9 @@
 import { base64 } from '@scure/base';
 import { z } from 'zod';
 
+import { KEY_BYTE_COUNT } from '../protocol/constants';
 import type { CryptoPrimitives, KeyPair } from '../protocol/cryptoPrimitives';
-import { decodeStoredKey, KEY_BYTE_COUNT } from './storedKey';
+import { decodeStoredKey } from './storedKey';
 import { type KeyStore, type RecordStorage, StorageError } from './types';
 import { tryWrite } from './updateQueue';
 

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 
-export const KEY_BYTE_COUNT = 32;
+import { KEY_BYTE_COUNT } from '../protocol/constants';
 
 /** Returns null unless `text` is the base64 form of a 32-byte key. */
 export function decodeStoredKey(text: string): Uint8Array | null {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Plan } from '@/domain/billing/types';
 
 import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
+import { RadioCard } from '../ui/RadioCard';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -13,7 +13,6 @@ interface Props {
   savingPercent: number | null;
   isCurrent: boolean;
   isSelected: boolean;
-  isDisabled: boolean;
   onSelect(): void;
 }
 
@@ -22,37 +21,26 @@ export function PlanCard({
   savingPercent,
   isCurrent,
   isSelected,
-  isDisabled,
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation('pro');
   const { productId, localizedPrice, trialEligible } = plan;
   const offer = trialEligible ? t('plans.trial') : t(`plans.${productId}.billing`);
-  const selectionClassName = isSelected
-    ? 'border-accent-fill bg-accent-tint'
-    : 'border-border bg-card';
   return (
-    <Pressable
-      role="radio"
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={onSelect}
-      className={`flex-1 justify-between gap-1 rounded-card border px-5 py-4 active:opacity-70 ${selectionClassName}`}
-    >
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+    <RadioCard
+      isSelected={isSelected}
+      onSelect={onSelect}
+      className="flex-1 justify-between"
+      header={
+        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
           <Text variant="subheading">{t(`plans.${productId}.name`)}</Text>
           {savingPercent !== null && (
             <Badge label={t('plans.saving', { percent: savingPercent })} tone="success" />
           )}
         </View>
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isSelected ? 'accent' : 'muted'}
-        />
-      </View>
-      <View className="gap-1">
+      }
+    >
+      <View className="gap-0.5">
         <View className="flex-row flex-wrap items-baseline gap-x-1">
           <Text variant="title">{localizedPrice}</Text>
           <Text variant="caption" color="muted">
@@ -63,6 +51,6 @@ export function PlanCard({
           {isCurrent ? t('plans.current') : offer}
         </Text>
       </View>
-    </Pressable>
+    </RadioCard>
   );
 }

@@ -20,7 +20,7 @@ interface Props {
 
 export function PlanPicker({ model, plans, trialEndsAt, hasSchedule }: Props): ReactElement {
   const { t } = useTranslation('pro');
-  const { isPro, currentProductId, selectedProductId, activeRequest } = model;
+  const { isPro, currentProductId, selectedProductId } = model;
   const savingPercent = getYearlySavingPercent(plans);
   const selectedPlan = plans.find(({ productId }) => productId === selectedProductId);
   const label = t(isPro ? 'plans.change' : 'plans.choose');
@@ -35,7 +35,6 @@ export function PlanPicker({ model, plans, trialEndsAt, hasSchedule }: Props): R
               savingPercent={plan.productId === 'yearly' ? savingPercent : null}
               isCurrent={plan.productId === currentProductId}
               isSelected={plan === selectedPlan}
-              isDisabled={activeRequest === 'purchase'}
               onSelect={() => model.selectProduct(plan.productId)}
             />
           ))}

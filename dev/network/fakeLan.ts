@@ -9,6 +9,7 @@ import { answerQuery, createServiceRecords } from './mdnsResponder';
 import { createMemoryStreamPair } from './memoryStream';
 import type { FakeLan, HostAttachment, Segment } from './types';
 
+const SEGMENTS: Segment[] = ['wifi', 'hotspot'];
 const FIRST_HOST_OCTET = 10;
 
 const TABLET_INTERFACES: Record<Segment | 'cellular', NetworkInterfaceInfo> = {
@@ -116,6 +117,21 @@ export function createFakeLan(): FakeLan {
   return {
     network,
     dial,
+    get switches() {
+      return {
+        isWifiUp: network.interfaces.includes(TABLET_INTERFACES.wifi),
+        isHotspotUp: network.interfaces.includes(TABLET_INTERFACES.hotspot),
+        isCellularUp: network.interfaces.includes(TABLET_INTERFACES.cellular),
+        isBlackholed,
+        isUsbConnected: attachments.some(({ segment }) => segment === 'usb'),
+        permissionStatus: network.permissionStatus,
+        promptResult: network.promptResult,
+      };
+    },
+    findSegments: (host) =>
+      SEGMENTS.filter((segment) =>
+        attachments.some((other) => other.host === host && other.segment === segment),
+      ),
     attachHost(host, options: HostAttachment = {}) {
       const { segment = 'wifi', port = DEFAULT_PORT, isReachable = true } = options;
       const address = options.address ?? findFreeAddress(segment);

@@ -17,12 +17,26 @@ export interface HostAttachment {
   isReachable?: boolean;
 }
 
+/** The current value of each setter of `FakeLan`. */
+interface LanSwitches {
+  isWifiUp: boolean;
+  isHotspotUp: boolean;
+  isCellularUp: boolean;
+  isBlackholed: boolean;
+  isUsbConnected: boolean;
+  permissionStatus: PermissionStatus;
+  promptResult: PermissionStatus;
+}
+
 /** The in-memory network between the tablet and the simulated Macs. */
 export interface FakeLan {
   /** The tablet's side, for discovery. */
   readonly network: LocalNetwork;
   /** The tablet's side, for TCP. */
   readonly dial: DialStream;
+  readonly switches: LanSwitches;
+  /** Returns the segments on which `host` has an address. */
+  findSegments(host: FakeHost): Segment[];
   /** Gives `host` one more address, where it answers mDNS and accepts connections. */
   attachHost(host: FakeHost, attachment?: HostAttachment): void;
   /** Removes every address of `host`. Its open connections go silent. */

@@ -73,7 +73,7 @@ test.each([
   ['a query', encode({ type: 'query', answers: createRecords() })],
   ['another query ID', encode({ type: 'response', id: 7, answers: createRecords() })],
   ['an error response code', encode({ type: 'response', flags: 3, answers: createRecords() })],
-  ['more than 9,000 bytes', encodeReply(Array(50).fill(createRecords()).flat())],
+  ['more than 1,500 bytes', encodeReply(Array(6).fill(createRecords()).flat())],
   ['more entries than fit', createRawReply(0xffff, '00 0010 0001 0000000a 0004')],
   ['a pointer to itself', createRawReply(1, 'c00c 0001 0001 0000000a 0004 c0a8010a')],
   ['two pointers to each other', createRawReply(1, 'c00e c00c 0001 0001 0000000a 0004 c0a8010a')],

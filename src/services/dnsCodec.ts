@@ -7,8 +7,11 @@ import type { DnsCodec, DnsRecord } from '@/domain/discovery/dns';
 /** A unicast reply repeats the ID of its query (RFC 6762, section 6.7). */
 const QUERY_ID = 0;
 const HEADER_BYTE_COUNT = 12;
-/** RFC 6762, section 17. */
-const MAX_PACKET_BYTE_COUNT = 9_000;
+/**
+ * The Ethernet MTU. A larger packet holds one oversized record (RFC 6762, section 17), and a chain
+ * of compression pointers makes the cost of `decode` quadratic in the length.
+ */
+const MAX_PACKET_BYTE_COUNT = 1_500;
 /** A question for the root name. */
 const MIN_ENTRY_BYTE_COUNT = 5;
 const SECTION_COUNT_OFFSETS = [4, 6, 8, 10];

@@ -1,6 +1,8 @@
+import type { Subscribable } from '../events';
+
 export type InputType = 'touch' | 'pen' | 'scroll' | 'pinch';
 
-/** `cancel` releases without a click; `exit` reports that the pen left hover range. */
+/** `exit` reports that the pen left range. `cancel` releases without a click, and implies `exit`. */
 export type InputPhase = 'begin' | 'move' | 'end' | 'hover' | 'cancel' | 'exit';
 
 /** One event for the host. A field that does not apply to `type` holds its neutral value. */
@@ -33,3 +35,6 @@ export interface InputEvent {
   /** Ratio of the finger distance to that of the previous event. Neutral: 1. */
   pinchScale: number;
 }
+
+/** Reports each batch of events that a pipeline delivered, for feedback drawn on the tablet. */
+export type InputEventSource = Subscribable<{ events(events: readonly InputEvent[]): void }>;

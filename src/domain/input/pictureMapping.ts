@@ -8,6 +8,8 @@ export interface Rect extends Size {
   y: number;
 }
 
+export const EMPTY_RECT: Rect = { x: 0, y: 0, width: 0, height: 0 };
+
 /** Returns the largest centered rectangle in `viewSize` with the aspect ratio of `streamSize`. */
 export function fitPicture(viewSize: Size, streamSize: Size): Rect {
   // Multiplying before dividing keeps whole results exact, so edge pixels stay inside the picture.

@@ -48,6 +48,9 @@ export interface RawPointerSample {
   verticalScroll: number;
 }
 
+/** Where and when a pointer was. */
+export type PointerPosition = Pick<RawPointerSample, 'timeMs' | 'pointerId' | 'xPx' | 'yPx'>;
+
 export const RAW_SAMPLE_BYTE_COUNT = 48;
 
 /** Unpacks one MotionEvent's samples, oldest first. The layout is big-endian and mirrored in Kotlin. */

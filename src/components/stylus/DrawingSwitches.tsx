@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStylusOptions } from '@/hooks/useStylusOptions';
+
+import { OptionSection } from './OptionSection';
+import { RowGroup } from '../ui/RowGroup';
+import { SwitchRow } from '../ui/SwitchRow';
+
+const SWITCH_NAMES = ['hoverCursor', 'palmRejection', 'localStrokePreview'] as const;
+
+export function DrawingSwitches(): ReactElement {
+  const { t } = useTranslation('stylus');
+  const { preferences, updatePreferences } = useStylusOptions();
+  return (
+    <OptionSection label={t('switches.title')}>
+      <RowGroup>
+        {SWITCH_NAMES.map((name) => (
+          <SwitchRow
+            key={name}
+            title={t(`switches.${name}.title`)}
+            description={t(`switches.${name}.description`)}
+            isOn={preferences[name]}
+            onChange={(isOn) => void updatePreferences({ [name]: isOn })}
+          />
+        ))}
+      </RowGroup>
+    </OptionSection>
+  );
+}

@@ -2,7 +2,7 @@ import type { Subscribable } from '@/domain/events';
 import type { InputEvent } from '@/domain/input/inputEvent';
 import type { ByteStream } from '@/domain/protocol/byteStream';
 import type { CryptoPrimitives } from '@/domain/protocol/cryptoPrimitives';
-import type { HostStatus } from '@/domain/protocol/types';
+import type { FrameOutcome, HostStatus } from '@/domain/protocol/types';
 import type { Quality } from '@/domain/storage/preferences';
 import type { StreamConfig } from '@/domain/video/types';
 
@@ -15,6 +15,39 @@ export interface FrameSource {
   encodeFrame(request: { isKeyFrame: boolean; bitrateBps: number }): Promise<Uint8Array>;
   applyInput(event: InputEvent): void;
   close(): void;
+}
+
+/** Decides when the next frame is captured, and at what bitrate. One exists per `streamConfig`. */
+export interface FlowControl {
+  readonly canSendFrame: boolean;
+  readonly bitrateBps: number;
+  recordSentFrame(frameId: number, byteCount: number, isKeyFrame: boolean): void;
+  /** `frameId` can be that of a frame from before the `streamConfig`. */
+  recordAck(frameId: number, outcome: FrameOutcome): void;
+}
+
+export interface FlowControlOptions {
+  fps: number;
+  /** The limit of the tablet's preferred quality. */
+  maxBitrateBps: number;
+}
+
+export interface Resolution {
+  widthPx: number;
+  heightPx: number;
+}
+
+/** The positions of the simulated Mac's switches. */
+export interface HostSettings {
+  hostName: string;
+  protocolVersion: number;
+  isRunning: boolean;
+  isBusy: boolean;
+  isDesktopStatic: boolean;
+  latencyMs: number;
+  /** Null lets each tablet's display and quality decide. */
+  resolution: Resolution | null;
+  status: HostStatus;
 }
 
 export interface VirtualDisplay extends StreamConfig {
@@ -40,6 +73,10 @@ export interface FakeHostOptions {
   appearDelayMs?: number;
   /** Default: an always-changing source of synthetic bytes that no decoder can display. */
   createFrameSource?(): FrameSource;
+  /** Default: `AdaptiveFlowControl`. */
+  createFlowControl?(options: FlowControlOptions): FlowControl;
+  /** False leaves both input event lists empty, so that a long run does not grow. Default: true. */
+  isInputRecorded?: boolean;
 }
 
 /** A simulated Mac. `changed` reports a new pairing code, display list or switch position. */
@@ -47,6 +84,7 @@ export interface FakeHost extends Subscribable<{ changed(): void }> {
   readonly hostName: string;
   readonly publicKey: Uint8Array;
   readonly fingerprint: string;
+  readonly settings: Readonly<HostSettings>;
   /** Null while the companion is not running or has not appeared yet. */
   readonly advertisement: HostAdvertisement | null;
   /** The code on the Mac's screen, while it awaits approval. */

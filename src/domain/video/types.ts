@@ -14,7 +14,7 @@ export interface VideoFrame {
   /** On the host's monotonic clock. */
   captureTimeUs: number;
   isKeyFrame: boolean;
-  /** One access unit in Annex B format. */
+  /** One access unit in Annex B format. It can be a view with a nonzero `byteOffset`. */
   data: Uint8Array;
 }
 

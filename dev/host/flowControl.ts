@@ -1,0 +1,116 @@
+import type { FrameOutcome } from '@/domain/protocol/types';
+
+import type { FlowControl, FlowControlOptions } from './types';
+
+const MIN_BITRATE_BPS = 2_000_000;
+const MIN_WINDOW_FRAME_COUNT = 2;
+const MAX_WINDOW_FRAME_COUNT = 8;
+/** The minimum acknowledgement time covers the current period and the previous one. */
+const MIN_ACK_PERIOD_MS = 5000;
+
+const CUT_QUEUE_DELAY_MS = 25;
+const CUT_FACTOR = 0.8;
+const CUT_INTERVAL_MS = 250;
+const DELIVERY_WINDOW_MS = 100;
+
+const RAISE_QUEUE_DELAY_MS = 15;
+const RAISE_FACTOR = 1.05;
+const RAISE_INTERVAL_MS = 100;
+const RAISE_HOLD_MS = 500;
+
+interface SentFrame {
+  sendTimeMs: number;
+  byteCount: number;
+  isKeyFrame: boolean;
+}
+
+function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** The policy of docs/protocol.md: a window sized by the round trip, and a delay-based bitrate. */
+export class AdaptiveFlowControl implements FlowControl {
+  bitrateBps: number;
+  private readonly framesInFlight = new Map<number, SentFrame>();
+  private readonly deliveries: { timeMs: number; byteCount: number }[] = [];
+  private periodStartTimeMs = performance.now();
+  private periodMinAckMs = Infinity;
+  private previousMinAckMs = Infinity;
+  private cutTimeMs = -Infinity;
+  private raiseTimeMs = -Infinity;
+
+  constructor(private readonly options: FlowControlOptions) {
+    this.bitrateBps = options.maxBitrateBps;
+  }
+
+  get canSendFrame(): boolean {
+    const { minAckMs } = this;
+    const roundTripFrameCount =
+      minAckMs === Infinity ? 0 : Math.ceil((minAckMs * this.options.fps) / 1000);
+    return (
+      this.framesInFlight.size <
+      clampValue(roundTripFrameCount + 1, MIN_WINDOW_FRAME_COUNT, MAX_WINDOW_FRAME_COUNT)
+    );
+  }
+
+  recordSentFrame(frameId: number, byteCount: number, isKeyFrame: boolean): void {
+    this.framesInFlight.set(frameId, { sendTimeMs: performance.now(), byteCount, isKeyFrame });
+  }
+
+  recordAck(frameId: number, outcome: FrameOutcome): void {
+    const frame = this.framesInFlight.get(frameId);
+    if (!frame) return;
+    this.framesInFlight.delete(frameId);
+    const timeMs = performance.now();
+    this.recordDelivery(timeMs, frame.byteCount);
+    // A key frame is slow because it is large, and a discarded frame skipped the decoder.
+    if (frame.isKeyFrame || outcome === 'discarded') return;
+    const ackMs = timeMs - frame.sendTimeMs;
+    this.recordAckTime(timeMs, ackMs);
+    this.adjustBitrate(timeMs, ackMs - this.minAckMs);
+  }
+
+  private get minAckMs(): number {
+    return Math.min(this.periodMinAckMs, this.previousMinAckMs);
+  }
+
+  private recordAckTime(timeMs: number, ackMs: number): void {
+    if (timeMs - this.periodStartTimeMs >= MIN_ACK_PERIOD_MS) {
+      this.periodStartTimeMs = timeMs;
+      this.previousMinAckMs = this.periodMinAckMs;
+      this.periodMinAckMs = Infinity;
+    }
+    this.periodMinAckMs = Math.min(this.periodMinAckMs, ackMs);
+  }
+
+  /** Keeps the deliveries of the window, and the one before them that marks its start. */
+  private recordDelivery(timeMs: number, byteCount: number): void {
+    this.deliveries.push({ timeMs, byteCount });
+    while (this.deliveries[1] && timeMs - this.deliveries[1].timeMs >= DELIVERY_WINDOW_MS) {
+      this.deliveries.shift();
+    }
+  }
+
+  private getDeliveredRateBps(timeMs: number): number {
+    const [start, ...deliveries] = this.deliveries;
+    if (!start || start.timeMs === timeMs) return this.bitrateBps;
+    const byteCount = deliveries.reduce((sum, delivery) => sum + delivery.byteCount, 0);
+    return (byteCount * 8 * 1000) / (timeMs - start.timeMs);
+  }
+
+  private adjustBitrate(timeMs: number, queueDelayMs: number): void {
+    const sinceCutMs = timeMs - this.cutTimeMs;
+    if (queueDelayMs > CUT_QUEUE_DELAY_MS && sinceCutMs >= CUT_INTERVAL_MS) {
+      this.cutTimeMs = timeMs;
+      const cutBitrateBps = CUT_FACTOR * this.getDeliveredRateBps(timeMs);
+      this.bitrateBps = clampValue(cutBitrateBps, MIN_BITRATE_BPS, this.bitrateBps);
+    } else if (
+      queueDelayMs < RAISE_QUEUE_DELAY_MS &&
+      sinceCutMs >= RAISE_HOLD_MS &&
+      timeMs - this.raiseTimeMs >= RAISE_INTERVAL_MS
+    ) {
+      this.raiseTimeMs = timeMs;
+      this.bitrateBps = Math.min(this.bitrateBps * RAISE_FACTOR, this.options.maxBitrateBps);
+    }
+  }
+}

@@ -1,0 +1,101 @@
+import { getTimeUs } from '@/domain/protocol/clock';
+import type { MessageChannel } from '@/domain/protocol/messageChannel';
+import { encodeFrame, type FrameAck } from '@/domain/protocol/videoMessages';
+
+import type { DisplayMode } from './displayMode';
+import type { HostContext } from './hostContext';
+import type { FlowControl, FrameSource } from './types';
+
+/** One mode on one connection. */
+interface Stream {
+  channel: MessageChannel;
+  mode: DisplayMode;
+  flowControl: FlowControl;
+  isConfigured: boolean;
+  isKeyFrameDue: boolean;
+}
+
+/** Captures a display at its frame rate while flow control allows. It outlives each connection. */
+export class VideoSender {
+  private stream: Stream | null = null;
+  private nextFrameId = 0;
+  private isEncoding = false;
+  private tickTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly source: FrameSource,
+    private readonly context: HostContext,
+  ) {}
+
+  /** Sends `streamConfig` and a key frame, then a frame for each change. */
+  start(channel: MessageChannel, mode: DisplayMode): void {
+    this.stop();
+    const { config, maxBitrateBps } = mode;
+    const flowControl = this.context.createFlowControl({ fps: config.fps, maxBitrateBps });
+    this.stream = { channel, mode, flowControl, isConfigured: false, isKeyFrameDue: true };
+    channel.sendControl({ type: 'streamConfig', body: config });
+    this.runTick(performance.now(), 1000 / config.fps);
+  }
+
+  stop(): void {
+    clearTimeout(this.tickTimer);
+    this.stream = null;
+  }
+
+  recordAck({ frameId, outcome }: FrameAck): void {
+    this.stream?.flowControl.recordAck(frameId, outcome);
+  }
+
+  requestKeyFrame(): void {
+    if (this.stream) this.stream.isKeyFrameDue = true;
+  }
+
+  /** Schedules from `dueTimeMs`, not from now, so that whole-millisecond timers keep the rate. */
+  private runTick(dueTimeMs: number, intervalMs: number): void {
+    const timeMs = performance.now();
+    const nextDueTimeMs = Math.max(dueTimeMs + intervalMs, timeMs);
+    this.tickTimer = setTimeout(
+      () => this.runTick(nextDueTimeMs, intervalMs),
+      Math.ceil(nextDueTimeMs - timeMs),
+    );
+    if (this.stream && this.shouldCapture(this.stream)) void this.sendFrame(this.stream);
+  }
+
+  private shouldCapture({ flowControl, isKeyFrameDue }: Stream): boolean {
+    const { status, isDesktopStatic } = this.context.settings;
+    if (this.isEncoding || !status.isCapturePermitted || !flowControl.canSendFrame) return false;
+    return isKeyFrameDue || (this.source.hasChanged && !isDesktopStatic);
+  }
+
+  private async sendFrame(stream: Stream): Promise<void> {
+    // Deferred to here, because the source may still be encoding when the mode changes.
+    if (!stream.isConfigured) this.source.configure(stream.mode.config);
+    stream.isConfigured = true;
+    const isKeyFrame = stream.isKeyFrameDue;
+    stream.isKeyFrameDue = false;
+
+    const captureTimeUs = getTimeUs();
+    const data = await this.encodeFrame(stream, isKeyFrame);
+    if (!data || stream !== this.stream) return;
+
+    const frameId = this.nextFrameId++;
+    stream.flowControl.recordSentFrame(frameId, data.length, isKeyFrame);
+    for (const message of encodeFrame({ frameId, captureTimeUs, isKeyFrame, data })) {
+      stream.channel.sendPlaintext(message);
+    }
+  }
+
+  /** Returns null if the source failed after `stream` stopped, as it may when it is closed. */
+  private async encodeFrame(stream: Stream, isKeyFrame: boolean): Promise<Uint8Array | null> {
+    this.isEncoding = true;
+    try {
+      const bitrateBps = Math.round(stream.flowControl.bitrateBps);
+      return await this.source.encodeFrame({ isKeyFrame, bitrateBps });
+    } catch (error) {
+      if (stream === this.stream) throw error;
+      return null;
+    } finally {
+      this.isEncoding = false;
+    }
+  }
+}

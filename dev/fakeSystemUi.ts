@@ -42,6 +42,10 @@ export class FakeSystemUi implements SystemUi {
     this.playedHaptics.push(kind);
   }
 
+  async getRecommendedTimeout(timeoutMs: number): Promise<number> {
+    return timeoutMs;
+  }
+
   interceptBack(listener: () => void): Unsubscribe {
     return this.emitter.on('back', listener);
   }

@@ -36,6 +36,8 @@ export interface SystemUi {
   /** Opens `page`, or the nearest Settings page that the device has. */
   openSystemPage(page: SystemPage): void;
   playHaptic(kind: HapticKind): void;
+  /** Resolves to `timeoutMs`, or longer if the user set "Time to take action" in Accessibility. */
+  getRecommendedTimeout(timeoutMs: number): Promise<number>;
   /** Consumes the Back button, calling `listener` instead, until unsubscribed. */
   interceptBack(listener: () => void): Unsubscribe;
 }

@@ -29,6 +29,16 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+export const illustrationColors = {
+  wallpaperStart: '#1e3a8a',
+  wallpaperMiddle: '#0284c7',
+  wallpaperEnd: '#22d3ee',
+  paper: '#f8fafc',
+  paperDetail: '#cbd5e1',
+  ink: '#0369a1',
+  bezel: '#525252',
+} as const;
+
 /** Android needs one family per weight. */
 export const fontFamilies = {
   regular: 'Inter_400Regular',

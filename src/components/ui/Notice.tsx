@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,10 +32,11 @@ interface Props {
 export function Notice({ icon, tone, title, message, onDismiss, children }: Props): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(title);
+  const hasActions = Children.toArray(children).length > 0;
   return (
     <View className={`flex-row gap-4 rounded-card border bg-card p-4 ${BORDER_CLASS_NAMES[tone]}`}>
       <IconTile icon={icon} tone={tone} />
-      <View className="shrink grow gap-3">
+      <View className="flex-1 gap-3">
         <View className="min-h-12 justify-center gap-0.5">
           <Text variant="action">{title}</Text>
           {message !== undefined && (
@@ -44,7 +45,7 @@ export function Notice({ icon, tone, title, message, onDismiss, children }: Prop
             </Text>
           )}
         </View>
-        {children ? <View className="flex-row flex-wrap gap-3">{children}</View> : null}
+        {hasActions && <View className="flex-row flex-wrap gap-3">{children}</View>}
       </View>
       {onDismiss && (
         <IconButton

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Session } from '@/domain/session/types';
+import { useServices } from '@/providers/ServicesProvider';
+import { useStores } from '@/providers/StoresProvider';
+
+import { useAutoHide } from './useAutoHide';
+
+const OVERLAY_TIMEOUT_MS = 6000;
+
+export type StreamSession = Extract<Session, { state: 'streaming' | 'reconnecting' }>;
+
+/** What is open over the picture. While anything is, no input reaches the Mac. */
+export type DisplayPanel = 'overlay' | 'stylus' | 'pro';
+
+interface DisplayScreenModel {
+  /** Null for the moment between the end of a stream and the change of route. */
+  stream: StreamSession | null;
+  isFolded: boolean;
+  panel: DisplayPanel | null;
+  setPanel(panel: DisplayPanel | null): void;
+  isInputSwitchOn: boolean;
+  setInputSwitch(isOn: boolean): void;
+  disconnect(): void;
+}
+
+/** Holds the system state that a stream needs, and restores it when Display closes. */
+function useStreamSystemState(isWireless: boolean): void {
+  const { systemUi } = useServices();
+  const keepScreenOn = useStore(useStores().preferences, (state) => state.preferences.keepScreenOn);
+
+  useEffect(() => {
+    systemUi.setImmersive(true);
+    return () => systemUi.setImmersive(false);
+  }, [systemUi]);
+
+  useEffect(() => {
+    if (!keepScreenOn) return;
+    systemUi.setKeepAwake(true);
+    return () => systemUi.setKeepAwake(false);
+  }, [systemUi, keepScreenOn]);
+
+  useEffect(() => {
+    if (!isWireless) return;
+    systemUi.setWifiLock(true);
+    return () => systemUi.setWifiLock(false);
+  }, [systemUi, isWireless]);
+}
+
+export function useDisplayScreen(): DisplayScreenModel {
+  const { systemUi } = useServices();
+  const { session: sessionStore, sessionController } = useStores();
+  const stream = useStore(sessionStore, ({ session }) =>
+    session.state === 'streaming' || session.state === 'reconnecting' ? session : null,
+  );
+  const isFolded = useStore(sessionStore, (state) => state.isFolded);
+  const [panel, setPanel] = useState<DisplayPanel | null>(null);
+  const [isInputSwitchOn, setIsInputSwitchOn] = useState(true);
+
+  useStreamSystemState(stream !== null && stream.transport !== 'usb');
+  const restartOverlayTimeout = useAutoHide(panel === 'overlay', OVERLAY_TIMEOUT_MS, () =>
+    setPanel(null),
+  );
+  useEffect(
+    () => systemUi.interceptBack(() => setPanel((open) => (open === null ? 'overlay' : null))),
+    [systemUi],
+  );
+
+  return {
+    stream,
+    isFolded,
+    panel,
+    setPanel,
+    isInputSwitchOn,
+    setInputSwitch(isOn) {
+      setIsInputSwitchOn(isOn);
+      restartOverlayTimeout();
+    },
+    disconnect: () => sessionController.disconnect(),
+  };
+}

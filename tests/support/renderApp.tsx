@@ -20,6 +20,14 @@ export async function advanceTime(durationMs: number) {
   } while (remainingMs > 0);
 }
 
+/** Advances fake timers until `condition` holds, and throws if `timeoutMs` passes first. */
+export async function advanceUntil(condition: () => boolean, timeoutMs = 10_000) {
+  for (let elapsedMs = 0; !condition(); elapsedMs += TIME_STEP_MS) {
+    if (elapsedMs >= timeoutMs) throw new Error(`Still false after ${timeoutMs} ms: ${condition}`);
+    await advanceTime(TIME_STEP_MS);
+  }
+}
+
 /** Presses the control with this accessible name, then lets pending promises settle. */
 export async function pressControl(
   name: string | RegExp,
@@ -29,7 +37,7 @@ export async function pressControl(
   await advanceTime(0);
 }
 
-interface RenderOptions {
+export interface RenderOptions {
   scenario?: Scenario;
   initialUrl?: string;
   /** Called after each React commit. */

@@ -70,6 +70,9 @@ export function createFakeHost(options: FakeHostOptions): FakeHost {
       const isAdvertised = isRunning && performance.now() >= appearTimeMs;
       return isAdvertised ? { hostName, fingerprint, protocolVersion } : null;
     },
+    get trustedTabletKeys() {
+      return [...server.trustedKeys].map((key) => hex.decode(key));
+    },
     get pairingCode() {
       return server.pairingPrompt.pairingCode;
     },
@@ -87,8 +90,14 @@ export function createFakeHost(options: FakeHostOptions): FakeHost {
     },
     approvePairing: () => server.approvePairing(),
     declinePairing: () => server.declinePairing(),
-    trustTablet: (tabletPublicKey) => void server.trustedKeys.add(hex.encode(tabletPublicKey)),
-    forgetTablets: () => server.trustedKeys.clear(),
+    trustTablet(tabletPublicKey) {
+      server.trustedKeys.add(hex.encode(tabletPublicKey));
+      emitter.emit('changed');
+    },
+    forgetTablets() {
+      server.trustedKeys.clear();
+      emitter.emit('changed');
+    },
     dropLink: () => server.closeConnections(),
     endSession: () => server.endSessions({ type: 'sessionClose', body: { reason: 'hostEnded' } }),
     setRunning,

@@ -79,12 +79,13 @@ export interface FakeHostOptions {
   isInputRecorded?: boolean;
 }
 
-/** A simulated Mac. `changed` reports a new pairing code, display list or switch position. */
+/** A simulated Mac. `changed` reports a new pairing code, display list, trusted key or setting. */
 export interface FakeHost extends Subscribable<{ changed(): void }> {
   readonly hostName: string;
   readonly publicKey: Uint8Array;
   readonly fingerprint: string;
   readonly settings: Readonly<HostSettings>;
+  readonly trustedTabletKeys: readonly Uint8Array[];
   /** Null while the companion is not running or has not appeared yet. */
   readonly advertisement: HostAdvertisement | null;
   /** The code on the Mac's screen, while it awaits approval. */

@@ -85,14 +85,17 @@ export class VideoSender {
     }
   }
 
-  /** Returns null if the source failed after `stream` stopped, as it may when it is closed. */
+  /** Returns null if the source failed. The next tick then tries again with a key frame. */
   private async encodeFrame(stream: Stream, isKeyFrame: boolean): Promise<Uint8Array | null> {
     this.isEncoding = true;
     try {
       const bitrateBps = Math.round(stream.flowControl.bitrateBps);
       return await this.source.encodeFrame({ isKeyFrame, bitrateBps });
     } catch (error) {
-      if (stream === this.stream) throw error;
+      // Closing the source rejects its pending call, which is no fault.
+      if (stream === this.stream) console.error('encodeFrame failed:', error);
+      stream.isConfigured = false;
+      stream.isKeyFrameDue = true;
       return null;
     } finally {
       this.isEncoding = false;

@@ -1,4 +1,5 @@
 import type { InputEvent } from '@/domain/input/inputEvent';
+import { computeLean } from '@/domain/input/tilt';
 
 import type { Point } from './layout';
 
@@ -30,12 +31,12 @@ export function getSketchTool(event: InputEvent): SketchTool {
 
 /** Pressure sets the pen's width. Tilt past a writing angle makes the line broader and paler. */
 export function createBrushPoint(event: InputEvent): BrushPoint {
-  const { x, y, pressure, tiltX, tiltY } = event;
+  const { x, y, pressure } = event;
   const tool = getSketchTool(event);
   if (tool !== 'pen') {
     return { x, y, width: tool === 'eraser' ? ERASER_WIDTH : FINGER_WIDTH, shading: 0 };
   }
-  const excessTiltDeg = Math.max(0, Math.hypot(tiltX, tiltY) - SHADING_START_DEG);
+  const excessTiltDeg = Math.max(0, computeLean(event).angleDeg - SHADING_START_DEG);
   const shading = Math.min(1, excessTiltDeg / (SHADING_FULL_DEG - SHADING_START_DEG));
   const uprightWidth = MIN_PEN_WIDTH + (MAX_PEN_WIDTH - MIN_PEN_WIDTH) * pressure;
   return { x, y, width: uprightWidth * (1 + MAX_SHADING_WIDENING * shading), shading };

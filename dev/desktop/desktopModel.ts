@@ -52,8 +52,8 @@ export function createDesktopState(): DesktopState {
 /** Updates `state` in place. */
 export function applyDesktopInput(state: DesktopState, event: InputEvent): void {
   const { x, y, tiltX, tiltY } = event;
-  state.pointer =
-    event.phase === 'exit' ? null : { x, y, tiltX, tiltY, tool: getSketchTool(event) };
+  const hasLeftRange = event.phase === 'exit' || (event.type === 'pen' && event.phase === 'cancel');
+  state.pointer = hasLeftRange ? null : { x, y, tiltX, tiltY, tool: getSketchTool(event) };
 
   if (event.type === 'scroll' || event.type === 'pinch') transformList(state, event);
   else if (event.phase === 'begin') beginPress(state, event);

@@ -2,7 +2,7 @@ import type { InputEvent } from '@/domain/input/inputEvent';
 
 import { applyDesktopInput, createDesktopState, type DesktopState } from './desktopModel';
 import { type CreateCanvas, createLayer, type SceneCanvas } from './layer';
-import { paintBackground, paintMenuBarStatus } from './paintBackground';
+import { clipToMenuBar, paintBackground, paintMenuBarStatus } from './paintBackground';
 import { paintCounterWindow } from './paintCounter';
 import { paintList } from './paintList';
 import { paintPointer } from './paintPointer';
@@ -27,24 +27,28 @@ function getTickIndex(): number {
   return Math.floor(Date.now() / TICK_INTERVAL_MS);
 }
 
-/** Returns a function that paints `state`, and reuses the windows unless `hasInput` is true. */
+/** Returns a function that paints `state`: all of it if `isDirty`, else only the menu bar. */
 function createPainter<Canvas extends SceneCanvas>(
   createCanvas: CreateCanvas<Canvas>,
   widthPx: number,
   heightPx: number,
-): (state: DesktopState, hasInput: boolean) => Canvas {
+): (state: DesktopState, isDirty: boolean) => Canvas {
   const background = createLayer(createCanvas, widthPx, heightPx);
   const output = createLayer(createCanvas, widthPx, heightPx);
   paintBackground(background);
   const paintSketch = createSketchPainter(background);
 
-  return (state, hasInput) => {
-    if (hasInput) paintSketch(state.strokes);
-    output.context.drawImage(background.canvas, 0, 0, output.width, output.height);
+  return (state, isDirty) => {
+    const { context, width, height } = output;
+    context.save();
+    if (isDirty) paintSketch(state.strokes);
+    else clipToMenuBar(output);
+    context.drawImage(background.canvas, 0, 0, width, height);
     paintMenuBarStatus(output, Date.now());
     paintList(output, state);
     paintCounterWindow(output, state);
     paintPointer(output, state);
+    context.restore();
     return output.canvas;
   };
 }
@@ -53,7 +57,7 @@ export function createDesktopScene<Canvas extends SceneCanvas>(
   createCanvas: CreateCanvas<Canvas>,
 ): DesktopScene<Canvas> {
   const state = createDesktopState();
-  let paintState: ((state: DesktopState, hasInput: boolean) => Canvas) | null = null;
+  let paintState: ((state: DesktopState, isDirty: boolean) => Canvas) | null = null;
   let isDirty = true;
   let paintedTickIndex = 0;
 

@@ -1,4 +1,6 @@
-import { type Point, type Rect, REFERENCE_SIZE } from './layout';
+import type { Rect } from '@/domain/input/pictureMapping';
+
+import { type Point, REFERENCE_SIZE } from './layout';
 
 /** The part of the 2D canvas API that the browser and @napi-rs/canvas have in common. */
 export type SceneContext = Pick<
@@ -6,7 +8,6 @@ export type SceneContext = Pick<
   | 'arc'
   | 'beginPath'
   | 'bezierCurveTo'
-  | 'clearRect'
   | 'clip'
   | 'closePath'
   | 'createLinearGradient'
@@ -18,6 +19,7 @@ export type SceneContext = Pick<
   | 'lineTo'
   | 'lineWidth'
   | 'moveTo'
+  | 'rect'
   | 'restore'
   | 'roundRect'
   | 'save'
@@ -69,12 +71,12 @@ export function createLayer<Canvas extends SceneCanvas>(
 }
 
 /** Converts a normalized point to scene units. */
-export function scalePoint(layer: Layer, { x, y }: Point): Point {
+export function projectPoint(layer: Layer, { x, y }: Point): Point {
   return { x: x * layer.width, y: y * layer.height };
 }
 
 /** Converts a normalized rectangle to scene units. */
-export function scaleRect(layer: Layer, rect: Rect): Rect {
+export function projectRect(layer: Layer, rect: Rect): Rect {
   const { width, height } = layer;
-  return { ...scalePoint(layer, rect), width: rect.width * width, height: rect.height * height };
+  return { ...projectPoint(layer, rect), width: rect.width * width, height: rect.height * height };
 }

@@ -1,12 +1,9 @@
+import { isInsideRect, type Rect } from '@/domain/input/pictureMapping';
+
 /** Coordinates are fractions of the desktop's width and height, as in an `InputEvent`. */
 export interface Point {
   x: number;
   y: number;
-}
-
-export interface Rect extends Point {
-  width: number;
-  height: number;
 }
 
 /** The desktop size at which one scene unit is one pixel. */
@@ -39,7 +36,7 @@ export const desktopLayout = {
 } as const;
 
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {
-  return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
+  return isInsideRect(x, y, rect);
 }
 
 export function translateRect(rect: Rect, offset: Point): Rect {

@@ -1,4 +1,4 @@
-import { type Layer, scaleRect } from './layer';
+import { type Layer, projectRect } from './layer';
 import { desktopLayout } from './layout';
 import { fillRoundedRect, paintText, paintWindowFrame } from './shapes';
 
@@ -41,7 +41,7 @@ function paintWallpaper({ context, width, height }: Layer): void {
 
 function paintMenuBar(layer: Layer): void {
   const { context } = layer;
-  const bar = scaleRect(layer, desktopLayout.menuBar);
+  const bar = projectRect(layer, desktopLayout.menuBar);
   const y = bar.height / 2;
   fillRoundedRect(context, bar, 0, 'rgba(6, 14, 46, 0.45)');
   paintText(context, 'Sketch', { x: 20, y }, { size: 13, color: '#ffffff', isBold: true });
@@ -51,10 +51,17 @@ function paintMenuBar(layer: Layer): void {
   });
 }
 
+export function clipToMenuBar(layer: Layer): void {
+  const { x, y, width, height } = projectRect(layer, desktopLayout.menuBar);
+  layer.context.beginPath();
+  layer.context.rect(x, y, width, height);
+  layer.context.clip();
+}
+
 /** Paints the menu bar's clock and a moving meter, which show that the stream is live. */
 export function paintMenuBarStatus(layer: Layer, nowMs: number): void {
   const { context, width } = layer;
-  const y = scaleRect(layer, desktopLayout.menuBar).height / 2;
+  const y = projectRect(layer, desktopLayout.menuBar).height / 2;
   const time = new Date(nowMs).toTimeString().slice(0, 'HH:MM:SS'.length);
   paintText(context, time, { x: width - 80, y }, { size: 13, color: '#ffffff' });
   for (let index = 0; index < METER_BAR_COUNT; index += 1) {

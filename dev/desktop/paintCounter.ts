@@ -1,5 +1,5 @@
 import type { DesktopState } from './desktopModel';
-import { type Layer, scaleRect } from './layer';
+import { type Layer, projectRect } from './layer';
 import { desktopLayout, getPointInRect, translateRect } from './layout';
 import { palette } from './palette';
 import { fillRoundedRect, paintText, paintWindowFrame } from './shapes';
@@ -9,7 +9,7 @@ export function paintCounterWindow(layer: Layer, { counter, press }: DesktopStat
   const windowRect = translateRect(desktopLayout.counterWindow, counter.offset);
   paintWindowFrame(layer, windowRect, 'Drag me');
 
-  const button = scaleRect(layer, translateRect(desktopLayout.counterButton, counter.offset));
+  const button = projectRect(layer, translateRect(desktopLayout.counterButton, counter.offset));
   const isPressed = press?.target === 'counterButton';
   fillRoundedRect(context, button, 12, isPressed ? palette.pressedAccent : palette.accent);
   const labelStyle = { size: 20, color: '#ffffff', isBold: true, align: 'center' } as const;
@@ -20,7 +20,7 @@ export function paintCounterWindow(layer: Layer, { counter, press }: DesktopStat
     ['Double', counter.doubleClickCount],
     ['Secondary', counter.secondaryClickCount],
   ] as const;
-  const { y } = getPointInRect(scaleRect(layer, windowRect), 0, 0.8);
+  const { y } = getPointInRect(projectRect(layer, windowRect), 0, 0.8);
   figures.forEach(([label, count], index) => {
     const { x } = getPointInRect(button, (index + 0.5) / figures.length);
     const countStyle = { ...labelStyle, size: 24, color: palette.text };

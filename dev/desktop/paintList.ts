@@ -1,5 +1,5 @@
 import type { DesktopState } from './desktopModel';
-import { type Layer, scaleRect } from './layer';
+import { type Layer, projectRect } from './layer';
 import { desktopLayout, LIST_ROW_COUNT, LIST_ROW_HEIGHT } from './layout';
 import { palette } from './palette';
 import { clipToWindowBody, fillRoundedRect, paintText } from './shapes';
@@ -9,7 +9,7 @@ const HUES_DEG = [200, 238, 285, 340, 14, 40, 130, 175];
 
 export function paintList(layer: Layer, { list }: DesktopState): void {
   const { context } = layer;
-  const viewport = scaleRect(layer, desktopLayout.listViewport);
+  const viewport = projectRect(layer, desktopLayout.listViewport);
   const rowHeight = LIST_ROW_HEIGHT * layer.height * list.zoom;
   const scrollOffset = list.scrollOffset * layer.height;
   const firstIndex = Math.floor(scrollOffset / rowHeight);

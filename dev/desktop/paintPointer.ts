@@ -1,5 +1,5 @@
 import type { DesktopState } from './desktopModel';
-import { type Layer, type SceneContext, scalePoint } from './layer';
+import { type Layer, type SceneContext, projectPoint } from './layer';
 import { containsPoint, desktopLayout } from './layout';
 import { palette } from './palette';
 
@@ -19,7 +19,7 @@ const TILT_LINE_LENGTH_PER_DEG = 0.4;
 export function paintPointer(layer: Layer, { pointer, press }: DesktopState): void {
   if (!pointer) return;
   const { context } = layer;
-  const { x, y } = scalePoint(layer, pointer);
+  const { x, y } = projectPoint(layer, pointer);
   const isOverPaper = containsPoint(desktopLayout.sketchPaper, pointer);
 
   context.save();

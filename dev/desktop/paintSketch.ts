@@ -1,5 +1,5 @@
 import type { BrushPoint, SketchTool, Stroke } from './brush';
-import { type Layer, scalePoint, scaleRect } from './layer';
+import { type Layer, projectPoint, projectRect } from './layer';
 import { desktopLayout, getPointInRect } from './layout';
 import { palette } from './palette';
 import { SAMPLE_STROKES } from './sampleStrokes';
@@ -8,7 +8,7 @@ import { clipToWindowBody, fillCircle, fillRoundedRect, paintText } from './shap
 /** Returns a function that brings the paper on `layer` up to date, painting only the new points. */
 export function createSketchPainter(layer: Layer): (strokes: readonly Stroke[]) => void {
   const { context } = layer;
-  const paper = scaleRect(layer, desktopLayout.sketchPaper);
+  const paper = projectRect(layer, desktopLayout.sketchPaper);
   /** Null until the first call. */
   let paintedStrokes: readonly Stroke[] | null = null;
   let strokeIndex = 0;
@@ -37,14 +37,14 @@ export function createSketchPainter(layer: Layer): (strokes: readonly Stroke[]) 
 }
 
 function paintClearButton(layer: Layer): void {
-  const button = scaleRect(layer, desktopLayout.sketchClearButton);
+  const button = projectRect(layer, desktopLayout.sketchClearButton);
   const style = { size: 13, color: palette.text, align: 'center' } as const;
   fillRoundedRect(layer.context, button, 7, palette.paper);
   paintText(layer.context, 'Clear', getPointInRect(button), style);
 }
 
 function paintHint(layer: Layer): void {
-  const position = scalePoint(layer, getPointInRect(desktopLayout.sketchPaper, 0.5, 0.085));
+  const position = projectPoint(layer, getPointInRect(desktopLayout.sketchPaper, 0.5, 0.085));
   const style = { size: 15, color: palette.secondaryText, align: 'center' } as const;
   paintText(layer.context, 'Draw here. Press for width, tilt for shading.', position, style);
 }
@@ -53,7 +53,7 @@ function getInkColor(tool: SketchTool, { shading }: BrushPoint): string {
   if (tool === 'eraser') return palette.paper;
   if (tool === 'finger') return palette.touchInk;
   // Opaque, because translucent segments would darken where they overlap.
-  return shading === 0 ? palette.penInk : `hsl(202, ${80 - 25 * shading}%, ${24 + 56 * shading}%)`;
+  return shading === 0 ? palette.penInk : `hsl(202, ${80 - 25 * shading}%, ${24 + 62 * shading}%)`;
 }
 
 function paintStroke(layer: Layer, { tool, points }: Stroke, firstPointIndex: number): void {
@@ -61,9 +61,9 @@ function paintStroke(layer: Layer, { tool, points }: Stroke, firstPointIndex: nu
   let previousPoint = points[firstPointIndex - 1];
   for (const point of points.slice(firstPointIndex)) {
     const color = getInkColor(tool, point);
-    const end = scalePoint(layer, point);
+    const end = projectPoint(layer, point);
     if (previousPoint) {
-      const start = scalePoint(layer, previousPoint);
+      const start = projectPoint(layer, previousPoint);
       context.beginPath();
       context.moveTo(start.x, start.y);
       context.lineTo(end.x, end.y);

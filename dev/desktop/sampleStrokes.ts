@@ -1,7 +1,7 @@
 import type { SketchTool, Stroke } from './brush';
 import { desktopLayout, getPointInRect } from './layout';
 
-const POINT_COUNT = 240;
+const POINT_COUNT = 600;
 
 /** `getPoint` maps progress, 0–1, to x and y as fractions of the paper, and a width. */
 function traceStroke(
@@ -22,7 +22,7 @@ function getTaper(progress: number): number {
 
 /** A flourish over a band of shading, underlined. */
 export const SAMPLE_STROKES: readonly Stroke[] = [
-  traceStroke('pen', 1.15, (progress) => [
+  traceStroke('pen', 1, (progress) => [
     0.16 + 0.68 * progress,
     0.46 - 0.05 * Math.sin(2 * Math.PI * progress),
     6 + 84 * getTaper(progress),

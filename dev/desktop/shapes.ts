@@ -1,5 +1,7 @@
-import { type Layer, type SceneContext, scaleRect } from './layer';
-import { type Point, type Rect, TITLE_BAR_HEIGHT } from './layout';
+import type { Rect } from '@/domain/input/pictureMapping';
+
+import { type Layer, type SceneContext, projectRect } from './layer';
+import { type Point, TITLE_BAR_HEIGHT } from './layout';
 import { palette } from './palette';
 
 const WINDOW_RADIUS = 12;
@@ -60,7 +62,7 @@ export function clipToWindowBody(context: SceneContext, rect: Rect, paint: () =>
 /** Paints an empty window with its shadow and title bar. */
 export function paintWindowFrame(layer: Layer, normalizedRect: Rect, title: string): void {
   const { context, pixelsPerUnit } = layer;
-  const rect = scaleRect(layer, normalizedRect);
+  const rect = projectRect(layer, normalizedRect);
   const barHeight = TITLE_BAR_HEIGHT * layer.height;
   const titleY = rect.y + barHeight / 2;
 

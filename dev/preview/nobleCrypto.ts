@@ -1,10 +1,9 @@
+import type { CryptoPrimitives } from '@/domain/protocol/cryptoPrimitives';
 import { gcm } from '@noble/ciphers/aes';
 import { x25519 } from '@noble/curves/ed25519';
 import { hmac } from '@noble/hashes/hmac';
 import { sha256 } from '@noble/hashes/sha2';
 import { randomBytes } from '@noble/hashes/utils';
-
-import type { CryptoPrimitives } from '@/domain/protocol/cryptoPrimitives';
 
 /** WebCrypto is asynchronous, and the protocol needs synchronous primitives. */
 export const nobleCrypto: CryptoPrimitives = {

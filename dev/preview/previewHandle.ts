@@ -2,6 +2,8 @@ import type { DesktopState } from '../desktop/desktopModel';
 import type { Simulation } from '../simulation';
 import type { MouseEmulation } from './pointer/pointerReading';
 
+const HANDLE_READY_EVENT = 'sparepaneDevReady';
+
 /** What scripts and the control panel drive, as `window.sparepaneDev`. */
 export interface PreviewHandle extends Simulation {
   /** The desktop of the newest virtual display. Null until one exists. */
@@ -10,15 +12,25 @@ export interface PreviewHandle extends Simulation {
   readonly mouseEmulation: MouseEmulation;
   /** Presses Android's Back, as the Escape key does. */
   pressBack(): void;
+  tapThreeFingers(): void;
   /** Restarts the app with the same storage, network and Macs. */
   relaunchApp(): void;
 }
-
-/** Dispatched on the parent window once `window.sparepaneDev` is set. */
-export const HANDLE_READY_EVENT = 'sparepaneDevReady';
 
 declare global {
   interface Window {
     sparepaneDev?: PreviewHandle;
   }
+}
+
+/** Sets `window.sparepaneDev`, also on the control panel's page when the app is in its iframe. */
+export function publishHandle(handle: PreviewHandle): void {
+  window.sparepaneDev = handle;
+  window.parent.sparepaneDev = handle;
+  window.parent.dispatchEvent(new Event(HANDLE_READY_EVENT));
+}
+
+export function subscribeToHandle(onPublished: () => void): () => void {
+  window.addEventListener(HANDLE_READY_EVENT, onPublished);
+  return () => window.removeEventListener(HANDLE_READY_EVENT, onPublished);
 }

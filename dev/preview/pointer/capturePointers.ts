@@ -1,6 +1,5 @@
 import { MotionAction, MotionToolType } from '@/domain/input/rawPointerSample';
 
-import { packPointerSamples } from '../../packPointerSamples';
 import { MotionEventSequencer, type MotionSamples } from './motionEventSequencer';
 import {
   type CaptureGeometry,
@@ -9,6 +8,7 @@ import {
   readPointer,
   readPosition,
 } from './pointerReading';
+import { packPointerSamples } from '../../packPointerSamples';
 
 const WHEEL_DETENT_CSS_PX = 100;
 

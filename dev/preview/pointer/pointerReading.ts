@@ -3,13 +3,14 @@ import {
   MotionToolType,
   type RawPointerSample,
 } from '@/domain/input/rawPointerSample';
+import { computeLean } from '@/domain/input/tilt';
 
 /** Bits of `PointerEvent.buttons`. */
 const DomButton = { primary: 1, secondary: 2, eraser: 32 } as const;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const FINGERTIP_WIDTH_DP = 50;
+export const FINGERTIP_WIDTH_DP = 50;
 
-export type PointerDevice = 'touch' | 'pen' | 'mouse';
+type PointerDevice = 'touch' | 'pen' | 'mouse';
 
 /** What the mouse stands for. The pen fields apply while `device` is `pen`. */
 export interface MouseEmulation {
@@ -63,12 +64,13 @@ export interface PointerReading {
 }
 
 /** Converts W3C tilt angles to `AXIS_TILT` and `AXIS_ORIENTATION`. */
-function convertTilt(tiltXDeg: number, tiltYDeg: number): PointerAxes {
-  const slopeX = Math.tan(tiltXDeg * RADIANS_PER_DEGREE);
-  const slopeY = Math.tan(tiltYDeg * RADIANS_PER_DEGREE);
+function convertTiltToAxes(tiltX: number, tiltY: number): PointerAxes {
+  const { angleDeg, directionDeg } = computeLean({ tiltX, tiltY });
+  // Orientation 0 is a tip that points up the screen, so a pen whose top points down it.
+  const orientationDeg = ((directionDeg + 450) % 360) - 180;
   return {
-    tiltRad: Math.atan(Math.hypot(slopeX, slopeY)),
-    orientationRad: Math.atan2(-slopeX, slopeY),
+    tiltRad: angleDeg * RADIANS_PER_DEGREE,
+    orientationRad: orientationDeg * RADIANS_PER_DEGREE,
   };
 }
 
@@ -87,7 +89,7 @@ function readPen(event: DomPointerEvent, emulation: MouseEmulation): [boolean, P
       toolType: isEraser ? MotionToolType.eraser : MotionToolType.stylus,
       buttonState: isSideButtonHeld ? MotionButton.stylusPrimary : 0,
       pressure: isInContact ? pressure : 0,
-      ...convertTilt(tiltX, tiltY),
+      ...convertTiltToAxes(tiltX, tiltY),
     },
   ];
 }

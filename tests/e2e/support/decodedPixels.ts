@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import type { Point } from '../../../dev/desktop/layout';
+import { desktopLayout, getPointInRect, type Point } from '../../../dev/desktop/layout';
+import { palette } from '../../../dev/desktop/palette';
 
 /** Per channel. It covers H.264 quantization and the conversion to YUV and back. */
 const COLOR_TOLERANCE = 24;
@@ -40,4 +41,18 @@ export async function readDecodedFrame(page: Page): Promise<DecodedFrame> {
 export function isColorNear(color: Rgb, expectedHex: string) {
   const expected = Buffer.from(expectedHex.slice(1), 'hex');
   return color.every((channel, index) => Math.abs(channel - expected[index]) <= COLOR_TOLERANCE);
+}
+
+/** Asserts that the decoded frame has the desktop's paper, button and sample ink where they belong. */
+export async function expectDesktopPixels(page: Page) {
+  const frame = await readDecodedFrame(page);
+  const expectedColors = [
+    [getPointInRect(desktopLayout.sketchPaper, 0.05, 0.95), palette.paper],
+    [getPointInRect(desktopLayout.counterButton, 0.1, 0.5), palette.accent],
+    [getPointInRect(desktopLayout.sketchPaper, 0.5, 0.745), palette.touchInk],
+  ] as const;
+  for (const [point, expectedHex] of expectedColors) {
+    const color = frame.getColor(point);
+    expect(isColorNear(color, expectedHex), `rgb(${color}) is near ${expectedHex}`).toBe(true);
+  }
 }

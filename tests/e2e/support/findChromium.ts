@@ -5,12 +5,13 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chro
 
 /** Returns the system's Chromium. Playwright's own build is not used, since it may lack H.264. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`CHROMIUM_PATH is "${CHROMIUM_PATH}", which does not exist.`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (existsSync(configuredPath)) return configuredPath;
+    throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist.`);
   }
-  const executablePath = PATH.split(path.delimiter)
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));
   if (executablePath) return executablePath;

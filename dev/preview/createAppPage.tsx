@@ -1,8 +1,7 @@
-import { registerRootComponent } from 'expo';
+import { AppRoot } from '@/AppRoot';
+import type { Services } from '@/services/types';
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
-
-import { AppRoot } from '@/AppRoot';
 
 import type { Scenario } from '../scenarios/types';
 import { createSimulation } from '../simulation';
@@ -11,7 +10,8 @@ import { applyFontScale } from './fontScale';
 import { nobleCrypto } from './nobleCrypto';
 import { createPointerCapture } from './pointer/createPointerCapture';
 import { DEFAULT_MOUSE_EMULATION } from './pointer/pointerReading';
-import { HANDLE_READY_EVENT, type PreviewHandle } from './previewHandle';
+import { tapThreeFingers } from './pointer/tapThreeFingers';
+import { type PreviewHandle, publishHandle } from './previewHandle';
 import { preservePreviewParameters } from './previewOptions';
 import { createVideoSurface } from './video/createVideoSurface';
 import { WebCodecsDecoder } from './video/webCodecsDecoder';
@@ -36,25 +36,28 @@ function createPreviewHandle(): PreviewHandle {
     },
     mouseEmulation,
     pressBack: pressEscape,
+    tapThreeFingers,
     relaunchApp() {
-      history.replaceState(null, '', '/');
       useLaunchCount.setState((launchCount) => launchCount + 1);
     },
   };
 }
 
-/** Runs the app in the whole viewport, on a new simulation that `scenario` has prepared. */
-export async function startApp(scenario: Scenario | undefined, fontScale: number): Promise<void> {
+function RelaunchableApp({ services }: { services: Services }): ReactElement {
+  return <AppRoot key={useLaunchCount()} services={services} />;
+}
+
+/** Returns the app, for the whole viewport, on a new simulation that `scenario` has prepared. */
+export async function createAppPage(
+  scenario: Scenario | undefined,
+  fontScale: number,
+): Promise<ReactElement> {
   const handle = createPreviewHandle();
   trackViewport(handle.fakeDevice);
   mapEscapeToBack(handle.fakeSystemUi);
   applyFontScale(fontScale);
   preservePreviewParameters();
   await scenario?.(handle);
-
-  window.sparepaneDev = handle;
-  window.parent.dispatchEvent(new Event(HANDLE_READY_EVENT));
-  registerRootComponent(function PreviewRoot(): ReactElement {
-    return <AppRoot key={useLaunchCount()} services={handle.services} />;
-  });
+  publishHandle(handle);
+  return <RelaunchableApp services={handle.services} />;
 }

@@ -1,0 +1,45 @@
+import { PenMonitor } from './penMonitor';
+import { createPenEvent } from '../../../tests/support/pipelineHarness';
+
+function getReadingAfter(events) {
+  const monitor = new PenMonitor();
+  for (const event of events) monitor.addEvent(event);
+  return monitor.getReading();
+}
+
+function createStroke(startMs, sampleRateHz) {
+  return Array.from({ length: sampleRateHz }, (_, index) =>
+    createPenEvent(index === 0 ? 'begin' : 'move', {
+      t: Math.round(startMs + (index * 1000) / sampleRateHz),
+    }),
+  );
+}
+
+test.each([
+  ['hovering', createPenEvent('hover')],
+  ['touching', createPenEvent('move')],
+  ['erasing', createPenEvent('move', { toolType: 'eraser' })],
+  ['sideButton', createPenEvent('move', { button: 'secondary' })],
+  ['away', createPenEvent('exit')],
+  ['away', createPenEvent('move', { type: 'touch' })],
+])('reports the state %s (case %#)', (state, event) => {
+  expect(getReadingAfter([event]).state).toBe(state);
+});
+
+test('reports the pressure and lean of a contact', () => {
+  const reading = getReadingAfter([createPenEvent('move', { pressure: 0.62, tiltX: 34 })]);
+  expect(reading).toMatchObject({ pressure: 0.62, leanDeg: expect.closeTo(34) });
+});
+
+test('reports no pressure after the lift', () => {
+  expect(getReadingAfter([createPenEvent('end', { pressure: 0.3 })]).pressure).toBeNull();
+});
+
+test.each([240, 480])('measures %d Hz from sample times', (sampleRateHz) => {
+  expect(getReadingAfter(createStroke(0, sampleRateHz)).sampleRateHz).toBe(sampleRateHz);
+});
+
+test('leaves the pause between strokes out of the rate', () => {
+  const events = [...createStroke(0, 240), ...createStroke(9000, 240).slice(0, 5)];
+  expect(getReadingAfter(events).sampleRateHz).toBe(240);
+});

@@ -1,0 +1,12 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Sample } from './pointerSamples';
+import { advanceTime } from './renderApp';
+import { packPointerSamples } from '../../dev/packPointerSamples';
+
+/** Delivers each sample to a capture view as its own batch, then lets the Mac receive the result. */
+export async function sendSamples(samples: Sample[], testID = 'pointer-capture') {
+  const captureView = screen.getByTestId(testID);
+  for (const sample of samples) fireEvent(captureView, 'batch', packPointerSamples([sample]));
+  await advanceTime(20);
+}

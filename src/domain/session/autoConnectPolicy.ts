@@ -8,7 +8,7 @@ const TRIGGERS = ['hostReturned', 'networkChanged', 'appOpened'] as const;
 type Trigger = (typeof TRIGGERS)[number];
 
 /** Decides which host, if any, may be connected without a tap. */
-export interface AutoConnectPolicy {
+interface AutoConnectPolicy {
   suppressHost(hostId: string, until: Trigger): void;
   /** Suppresses the failed host, and holds back the others so that they cannot replace its error. */
   recordFailure(failure: FailedSession, wasPairing: boolean): void;

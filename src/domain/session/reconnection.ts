@@ -11,12 +11,14 @@ const REDIAL_TIMES_MS = [1000, 3000, 7000];
 const DUPLICATE_DIAL_WINDOW_MS = 500;
 const MAX_PENDING_DIAL_COUNT = 8;
 
-export interface ReconnectionOptions {
+interface ReconnectionOptions {
   browser: HostBrowser;
   hostId: string;
   lastEndpoint: Endpoint;
   isUsb: boolean;
   timeoutMs: number;
+  /** True skips the dial at time 0. */
+  isThrottled: boolean;
   createDial(endpoints: Endpoint[]): HostDial;
 }
 
@@ -37,7 +39,7 @@ export function startReconnection(
   const triggers = createSubscriptions();
   /** Oldest first. */
   const pendingDials = new Map<HostDial, Subscriptions>();
-  let lastDial = { endpointsKey: '', startedAt: 0 };
+  let lastDial = { endpointsKey: JSON.stringify(listEndpoints()), startedAt: Date.now() };
 
   function listEndpoints(): Endpoint[] {
     const discovered = isUsb ? undefined : browser.findHost(hostId);
@@ -118,7 +120,7 @@ export function startReconnection(
   if (isUsb) triggers.addInterval(startDial, QUERY_INTERVAL_MS);
   else
     triggers.add(browser.on('networkChanged', startDial), browser.on('hostSeen', handleHostSeen));
-  startDial();
+  if (!options.isThrottled) startDial();
 
   return { stop };
 }

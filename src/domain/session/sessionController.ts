@@ -6,7 +6,7 @@ import { PROTOCOL_VERSION } from '../protocol/constants';
 import { createAutoConnectPolicy } from './autoConnectPolicy';
 import { RETRY_DELAYS_MS } from './constants';
 import { createCountdownTimer } from './countdownTimer';
-import { createHostConnection, type HostConnection } from './hostConnection';
+import { createSessionConnection, type SessionConnection } from './sessionConnection';
 import { findNameClash } from './nameClash';
 import type { CloseReason } from './phase';
 import { describeDiscoveredHost, type SessionContext } from './sessionContext';
@@ -40,7 +40,7 @@ export function createSessionController(
   const policy = createAutoConnectPolicy();
   const countdownTimer = createCountdownTimer(connectAutomatically);
   const hostLists = new Set<{ screen: HostListScreen }>();
-  let connection: HostConnection | null = null;
+  let connection: SessionConnection | null = null;
   let isAutomatic = false;
   /** How the last connection ended. Cleared when the next countdown or connection begins. */
   let outcome: Outcome | null = null;
@@ -53,6 +53,10 @@ export function createSessionController(
 
   function isConnectInFront(): boolean {
     return canConnect() && [...hostLists].some(({ screen }) => screen === 'connect');
+  }
+
+  function isAutoConnecting(): boolean {
+    return isAutomatic && connection !== null && !connection.stream && !connection.isPairing;
   }
 
   function getSession(): Session {
@@ -108,10 +112,10 @@ export function createSessionController(
     connection = null;
   }
 
-  function replaceConnection(isStartedAutomatically: boolean): HostConnection {
+  function replaceConnection(isStartedAutomatically: boolean): SessionConnection {
     closeConnection('userDisconnected');
     isAutomatic = isStartedAutomatically;
-    connection = createHostConnection(options, {
+    connection = createSessionConnection(options, {
       onChanged: reconcileState,
       onInputInterrupted: () => emitter.emit('inputInterrupted'),
       onFailed: fail,
@@ -169,7 +173,7 @@ export function createSessionController(
     isDeviceFolded = isFolded(device.getFoldMetrics());
     if (connection?.stream) {
       connection.stream.setSuspended(!canConnect());
-    } else if (!canConnect() || (isAutomatic && !connection?.isPairing && !isConnectInFront())) {
+    } else if (!canConnect() || (isAutoConnecting() && !isConnectInFront())) {
       closeConnection('suspended');
     }
     reconcileState();
@@ -189,6 +193,8 @@ export function createSessionController(
     }),
     browser.on('networkChanged', () => {
       policy.recordTrigger('networkChanged');
+      // The host being retried may be on the previous network: choose again among those found now.
+      if (isAutoConnecting()) closeConnection('suspended');
       reconcileState();
     }),
     browser.on('hostSeen', (hostId, isNew) => {

@@ -8,7 +8,7 @@ const LATENCY_HISTORY_LENGTH = 40;
 const FRAME_RATE_INTERVAL_COUNT = 2;
 
 /** The history and the weak-network state carry over from one `start` to the next. */
-export interface StatisticsSampler {
+interface StatisticsSampler {
   start(link: Pick<HostLink, 'latency'>): void;
   stop(): void;
 }

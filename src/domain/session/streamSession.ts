@@ -12,6 +12,10 @@ import { createStatisticsSampler } from './statisticsSampler';
 import { createSubscriptions } from './subscriptions';
 import type { ActiveStream, Session, SessionErrorCode, StreamStatistics } from './types';
 
+/** A host that keeps dropping the link as soon as it accepts would otherwise cause a busy loop. */
+const MAX_IMMEDIATE_REDIAL_COUNT = 5;
+const SHORT_LIVED_LINK_MS = 1000;
+
 export interface AcceptedLink {
   link: HostLink;
   host: AuthenticatedHost;
@@ -48,6 +52,8 @@ export function startStreamSession(
   const linkSubscriptions = createSubscriptions();
   const sampler = createStatisticsSampler(receiver, listener.onStatistics);
   let link: HostLink | null = null;
+  /** Consecutive links, the current one included, that have not lasted `SHORT_LIVED_LINK_MS`. */
+  let shortLivedLinkCount = 0;
   let lastEndpoint = accepted.host.endpoint;
   let status: LinkStatus = { name: 'streaming' };
   let stream: ActiveStream = {
@@ -66,6 +72,8 @@ export function startStreamSession(
 
   function adoptLink(newLink: HostLink): void {
     link = newLink;
+    shortLivedLinkCount += 1;
+    linkSubscriptions.addTimeout(() => (shortLivedLinkCount = 0), SHORT_LIVED_LINK_MS);
     receiver.attach(newLink);
     sampler.start(newLink);
     linkSubscriptions.add(
@@ -128,8 +136,9 @@ export function startStreamSession(
     if (status.name === 'reconnecting') return;
     leaveStatus();
     const isUsb = stream.transport === 'usb';
+    const isThrottled = shortLivedLinkCount > MAX_IMMEDIATE_REDIAL_COUNT;
     const reconnection = startReconnection(
-      { browser, hostId: stream.hostId, lastEndpoint, isUsb, timeoutMs, createDial },
+      { browser, hostId: stream.hostId, lastEndpoint, isUsb, isThrottled, timeoutMs, createDial },
       {
         onAuthenticated: closeLink,
         onAccepted: handleReconnected,

@@ -22,13 +22,13 @@ const identityRecordSchema = z.object({
 
 type IdentityRecord = z.infer<typeof identityRecordSchema>;
 
-export interface DeviceIdentity {
+interface DeviceIdentity {
   deviceId: string;
   keyPair: KeyPair;
 }
 
 /** Each part is null if it is absent or corrupt. */
-export interface StoredIdentity {
+interface StoredIdentity {
   record: IdentityRecord | null;
   privateKey: Uint8Array | null;
 }

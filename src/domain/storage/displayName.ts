@@ -3,7 +3,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 40;
 
 const LINE_BREAK_OR_TAB = /\r\n|[\t\n\v\f\r\u0085\u2028\u2029]/g;
 
-export type DisplayNameResult =
+type DisplayNameResult =
   { status: 'valid'; displayName: string } | { status: 'empty' } | { status: 'tooLong' };
 
 /** Normalizes a typed or pasted name to one trimmed line in NFC, then checks its length. */

@@ -15,7 +15,7 @@ const UNIDENTIFIED_USB_HOST: SessionHost = { hostId: '', hostName: '', transport
 
 type PendingSession = Extract<Session, { state: 'connecting' | 'awaitingApproval' }>;
 
-export interface ConnectionListener {
+interface ConnectionListener {
   /** The result of `getSession`, or `statistics`, may have changed. */
   onChanged(): void;
   onInputInterrupted(): void;
@@ -26,7 +26,7 @@ export interface ConnectionListener {
 }
 
 /** Single use: call `connect` or `probeUsb` once. */
-export interface HostConnection {
+export interface SessionConnection {
   /** Null until the host has accepted the tablet. */
   readonly stream: StreamSession | null;
   readonly statistics: StreamStatistics | null;
@@ -41,10 +41,10 @@ export interface HostConnection {
 }
 
 /** Moves one connection through its phases: attempt or USB probe, approval if needed, stream. */
-export function createHostConnection(
+export function createSessionConnection(
   context: SessionContext,
   listener: ConnectionListener,
-): HostConnection {
+): SessionConnection {
   const { browser, pairedHosts } = context;
   let phase: Phase | null = null;
   let pendingSession: PendingSession | null = null;

@@ -1,0 +1,113 @@
+import { advanceTimers, launchPaired, launchStreaming } from '../../../tests/support/launchStores';
+
+const PEN_BEGIN = {
+  type: 'pen',
+  phase: 'begin',
+  x: 0.5,
+  y: 0.5,
+  pressure: 1,
+  tiltX: 0,
+  tiltY: 0,
+  pointerId: 0,
+  t: 0,
+  toolType: 'pen',
+  button: 'primary',
+  clickCount: 1,
+  scrollDeltaX: 0,
+  scrollDeltaY: 0,
+  pinchScale: 1,
+};
+
+test('stays connected to a static desktop for 10 minutes', async () => {
+  const app = await launchStreaming();
+  const session = app.getSession();
+  app.fakeHost.setDesktopStatic(true);
+  await advanceTimers(10 * 60_000);
+  expect(app.getSession()).toBe(session);
+  expect(app.fakeHost.connectionCount).toBe(1);
+});
+
+test('has no picture until a frame is decoded', async () => {
+  const app = await launchPaired();
+  app.fakeDecoder.setSurface(false);
+  await app.tapHost();
+  await advanceTimers(1000);
+  expect(app.getSession()).toMatchObject({ state: 'streaming', hasPicture: false });
+});
+
+test('follows a resolution change without reconnecting', async () => {
+  const app = await launchStreaming();
+  app.fakeHost.setResolution(1920, 1080);
+  await advanceTimers(100);
+  expect(app.getSession().config).toMatchObject({ widthPx: 1920, heightPx: 1080 });
+  expect(app.fakeHost.connectionCount).toBe(1);
+});
+
+test("reports the Mac's missing permissions", async () => {
+  const app = await launchStreaming();
+  app.fakeHost.setHostStatus({ isInputPermitted: false });
+  await advanceTimers(0);
+  expect(app.getSession().hostStatus).toEqual({
+    isCapturePermitted: true,
+    isInputPermitted: false,
+  });
+});
+
+test("removes the Mac's display and frees the decoder on Disconnect", async () => {
+  const app = await launchStreaming();
+  app.controller.disconnect();
+  await advanceTimers(0);
+  expect(app.fakeHost.virtualDisplays).toEqual([]);
+  expect(app.fakeDecoder.config).toBeNull();
+});
+
+test('fails without reconnecting when the Mac ends the session', async () => {
+  const app = await launchStreaming();
+  app.fakeHost.endSession();
+  await advanceTimers(0);
+  expect(app.getSession()).toMatchObject({ state: 'failed', errorCode: 'hostEnded' });
+});
+
+test("fails and removes the Mac's display when no decoder accepts the stream", async () => {
+  const app = await launchPaired();
+  app.fakeDecoder.setRejectingConfigs(true);
+  await app.tapHost();
+  expect(app.getSession()).toMatchObject({ state: 'failed', errorCode: 'videoUnsupported' });
+  expect(app.fakeHost.virtualDisplays).toEqual([]);
+});
+
+test.each([
+  ['Disconnect', (app) => app.controller.disconnect()],
+  ['a suspension', (app) => app.fakeDevice.setForeground(false)],
+  ['a resolution change', (app) => app.fakeHost.setResolution(1920, 1080)],
+  ['a stall', (app) => app.fakeHost.setLatency(3000)],
+])('still sends the release that %s causes', async (_description, interrupt) => {
+  const app = await launchStreaming();
+  app.controller.on('inputInterrupted', () =>
+    app.controller.sendInput([{ ...PEN_BEGIN, phase: 'cancel' }]),
+  );
+  app.controller.sendInput([PEN_BEGIN]);
+  interrupt(app);
+  await advanceTimers(2500);
+  expect(app.fakeHost.receivedInputEvents.map(({ phase }) => phase)).toEqual(['begin', 'cancel']);
+});
+
+test('interrupts input once for a link loss', async () => {
+  const app = await launchStreaming();
+  const listener = jest.fn();
+  app.controller.on('inputInterrupted', listener);
+  app.fakeHost.setRunning(false);
+  await advanceTimers(20_000);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('never replays input from an outage', async () => {
+  const app = await launchStreaming();
+  app.fakeLan.setBlackholed(true);
+  await advanceTimers(3000);
+  app.controller.sendInput([PEN_BEGIN]);
+  app.fakeLan.setBlackholed(false);
+  await advanceTimers(1000);
+  expect(app.getSession().state).toBe('streaming');
+  expect(app.fakeHost.receivedInputEvents).toEqual([]);
+});

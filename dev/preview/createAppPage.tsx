@@ -1,6 +1,5 @@
 import { AppRoot } from '@/AppRoot';
-import type { Services } from '@/services/types';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { create } from 'zustand';
 
 import type { Scenario } from '../scenarios/types';
@@ -13,6 +12,7 @@ import { DEFAULT_MOUSE_EMULATION } from './pointer/pointerReading';
 import { tapThreeFingers } from './pointer/tapThreeFingers';
 import { type PreviewHandle, publishHandle } from './previewHandle';
 import { preservePreviewParameters } from './previewOptions';
+import { Splash } from './Splash';
 import { createVideoSurface } from './video/createVideoSurface';
 import { WebCodecsDecoder } from './video/webCodecsDecoder';
 import { WebCodecsFrameSource } from './video/webCodecsFrameSource';
@@ -23,14 +23,15 @@ function createPreviewHandle(): PreviewHandle {
   const videoDecoder = new WebCodecsDecoder();
   const mouseEmulation = { ...DEFAULT_MOUSE_EMULATION };
   let frameSource: WebCodecsFrameSource | null = null;
+  const simulation = createSimulation({
+    crypto: nobleCrypto,
+    createFrameSource: () => (frameSource = new WebCodecsFrameSource()),
+    videoDecoder,
+    VideoSurface: createVideoSurface(videoDecoder),
+    PointerCapture: createPointerCapture(mouseEmulation),
+  });
   return {
-    ...createSimulation({
-      crypto: nobleCrypto,
-      createFrameSource: () => (frameSource = new WebCodecsFrameSource()),
-      videoDecoder,
-      VideoSurface: createVideoSurface(videoDecoder),
-      PointerCapture: createPointerCapture(mouseEmulation),
-    }),
+    ...simulation,
     get desktop() {
       return frameSource?.scene.state ?? null;
     },
@@ -38,13 +39,19 @@ function createPreviewHandle(): PreviewHandle {
     pressBack: pressEscape,
     tapThreeFingers,
     relaunchApp() {
+      simulation.fakeSystemUi.isSplashVisible = true;
       useLaunchCount.setState((launchCount) => launchCount + 1);
     },
   };
 }
 
-function RelaunchableApp({ services }: { services: Services }): ReactElement {
-  return <AppRoot key={useLaunchCount()} services={services} />;
+function RelaunchableApp({ handle }: { handle: PreviewHandle }): ReactElement {
+  return (
+    <Fragment key={useLaunchCount()}>
+      <AppRoot services={handle.services} />
+      <Splash systemUi={handle.fakeSystemUi} />
+    </Fragment>
+  );
 }
 
 /** Returns the app, for the whole viewport, on a new simulation that `scenario` has prepared. */
@@ -59,5 +66,5 @@ export async function createAppPage(
   preservePreviewParameters();
   await scenario?.(handle);
   publishHandle(handle);
-  return <RelaunchableApp services={handle.services} />;
+  return <RelaunchableApp handle={handle} />;
 }

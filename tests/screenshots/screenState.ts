@@ -17,6 +17,8 @@ export interface ScreenState {
   path?: string;
   /** Also captured at every other size and at 130% font scale, and checked by `npm test`. */
   isMainState?: boolean;
+  /** True where the state is an error that React logs to the console. */
+  hasExpectedErrors?: boolean;
   /** Drives the started app into the state, and waits until it shows. */
   prepare?(page: Page): Promise<void>;
 }

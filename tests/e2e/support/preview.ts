@@ -22,6 +22,7 @@ export async function openScenario(
 
 export async function waitForApp(page: Page) {
   await page.waitForFunction(() => window.sparepaneDev?.fakeSystemUi.isSplashVisible === false);
+  for (const frame of page.frames()) await expect(frame.getByTestId('splash')).toBeHidden();
 }
 
 /** Waits until Display has shown a decoded frame. */

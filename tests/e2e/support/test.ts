@@ -1,8 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 /** Playwright's `test`, which also fails on an uncaught exception or a console error in the page. */
-export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+export const test = baseTest.extend<{ hasExpectedErrors: boolean }>({
+  hasExpectedErrors: [false, { option: true }],
+  page: async ({ page, hasExpectedErrors }, runTest) => {
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -11,7 +12,7 @@ export const test = baseTest.extend({
     // A development server would reload the page whenever a file is saved.
     if (process.env.PREVIEW_URL) await page.routeWebSocket(/\/(hot|message)/, () => {});
     await runTest(page);
-    expect(errorMessages, 'page errors and console errors').toEqual([]);
+    if (!hasExpectedErrors) expect(errorMessages, 'page errors and console errors').toEqual([]);
   },
 });
 

@@ -1,7 +1,7 @@
 import { createRecordStorage } from '@/domain/storage/recordStorage';
 
-import { FakeStorage } from '../../dev/fakeStorage';
 import { loadPreferencesStore } from './preferencesStore';
+import { FakeStorage } from '../../dev/fakeStorage';
 
 let storage;
 

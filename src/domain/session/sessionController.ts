@@ -1,18 +1,16 @@
-import { isFolded } from '../device/fold';
 import type { DeviceStatus } from '../device/types';
 import type { DiscoveredHost } from '../discovery/types';
 import { createEmitter } from '../events';
-import { PROTOCOL_VERSION } from '../protocol/constants';
+import { createAppVisibility } from './appVisibility';
 import { createAutoConnectPolicy } from './autoConnectPolicy';
 import { RETRY_DELAYS_MS } from './constants';
 import { createCountdownTimer } from './countdownTimer';
-import { createSessionConnection, type SessionConnection } from './sessionConnection';
 import { findNameClash } from './nameClash';
 import type { CloseReason } from './phase';
+import { createSessionConnection, type SessionConnection } from './sessionConnection';
 import { describeDiscoveredHost, type SessionContext } from './sessionContext';
 import { createSubscriptions } from './subscriptions';
 import type {
-  HostListScreen,
   Session,
   SessionController,
   SessionControllerEvents,
@@ -20,6 +18,7 @@ import type {
   SessionHost,
   SessionSnapshot,
 } from './types';
+import { PROTOCOL_VERSION } from '../protocol/constants';
 
 interface ControllerOptions extends SessionContext {
   device: DeviceStatus;
@@ -34,26 +33,16 @@ type Outcome = Extract<Session, { state: 'ended' | 'failed' }>;
 export function createSessionController(
   options: ControllerOptions,
 ): SessionController & { dispose(): void } {
-  const { browser, pairedHosts, device } = options;
+  const { browser, pairedHosts } = options;
   const emitter = createEmitter<SessionControllerEvents>();
   const subscriptions = createSubscriptions();
   const policy = createAutoConnectPolicy();
   const countdownTimer = createCountdownTimer(connectAutomatically);
-  const hostLists = new Set<{ screen: HostListScreen }>();
+  const visibility = createAppVisibility(options.device);
   let connection: SessionConnection | null = null;
   let isAutomatic = false;
   /** How the last connection ended. Cleared when the next countdown or connection begins. */
   let outcome: Outcome | null = null;
-  let isDeviceFolded = isFolded(device.getFoldMetrics());
-  let isDisposed = false;
-
-  function canConnect(): boolean {
-    return device.isForeground && !isDeviceFolded && !isDisposed;
-  }
-
-  function isConnectInFront(): boolean {
-    return canConnect() && [...hostLists].some(({ screen }) => screen === 'connect');
-  }
 
   function isAutoConnecting(): boolean {
     return isAutomatic && connection !== null && !connection.stream && !connection.isPairing;
@@ -65,7 +54,7 @@ export function createSessionController(
       const hostName = pairedHosts.findHost(session.hostId)?.displayName ?? session.hostName;
       return { ...session, hostName };
     }
-    if (hostLists.size === 0) return { state: 'idle' };
+    if (!visibility.hasHostList()) return { state: 'idle' };
     return { state: 'discovering', countdown: countdownTimer.countdown };
   }
 
@@ -73,19 +62,19 @@ export function createSessionController(
   function reconcileState(): void {
     const foundHosts = pairedHosts.hosts.filter(({ id }) => browser.findHost(id));
     countdownTimer.setHost(
-      isConnectInFront() && !connection ? policy.selectHost(foundHosts) : null,
+      visibility.isConnectInFront() && !connection ? policy.selectHost(foundHosts) : null,
     );
     if (countdownTimer.countdown || connection?.getSession()) clearOutcome();
-    if (isConnectInFront()) policy.recordErrorShown();
+    if (visibility.isConnectInFront()) policy.recordErrorShown();
 
     const session = getSession();
     const isRedialing =
       session.state === 'reconnecting' && session.expiresAt !== null && session.transport !== 'usb';
-    browser.setActive(device.isForeground && !isDisposed && (hostLists.size > 0 || isRedialing));
+    browser.setActive(visibility.isForeground() && (visibility.hasHostList() || isRedialing));
     options.onSnapshot({
       session,
       statistics: connection?.statistics ?? null,
-      isFolded: isDeviceFolded,
+      isFolded: visibility.isFolded(),
     });
   }
 
@@ -137,17 +126,18 @@ export function createSessionController(
   }
 
   function startConnection(host: DiscoveredHost, isStartedAutomatically: boolean): void {
-    if (host.protocolVersion !== PROTOCOL_VERSION) refuseHost(host, 'versionMismatch');
-    else
-      replaceConnection(isStartedAutomatically).connect(
-        host,
-        isStartedAutomatically ? RETRY_DELAYS_MS : [],
-      );
+    if (host.protocolVersion !== PROTOCOL_VERSION) {
+      refuseHost(host, 'versionMismatch');
+      return;
+    }
+    // A tap dials once, so that its error and the hotspot help appear without a long wait.
+    const retryDelaysMs = isStartedAutomatically ? RETRY_DELAYS_MS : [];
+    replaceConnection(isStartedAutomatically).connect(host, retryDelaysMs);
   }
 
   function findConnectableHost(hostId: string): DiscoveredHost | undefined {
     const isBusy = connection?.stream || connection?.getSession()?.hostId === hostId;
-    return canConnect() && !isBusy ? browser.findHost(hostId) : undefined;
+    return visibility.canConnect() && !isBusy ? browser.findHost(hostId) : undefined;
   }
 
   function connectAutomatically(hostId: string): void {
@@ -168,12 +158,10 @@ export function createSessionController(
     reconcileState();
   }
 
-  /** Applies a change of foreground state, fold state or the screen in front. */
   function handleVisibilityChange(): void {
-    isDeviceFolded = isFolded(device.getFoldMetrics());
     if (connection?.stream) {
-      connection.stream.setSuspended(!canConnect());
-    } else if (!canConnect() || (isAutoConnecting() && !isConnectInFront())) {
+      connection.stream.setSuspended(!visibility.canConnect());
+    } else if (!visibility.canConnect() || (isAutoConnecting() && !visibility.isConnectInFront())) {
       closeConnection('suspended');
     }
     reconcileState();
@@ -186,11 +174,8 @@ export function createSessionController(
   }
 
   subscriptions.add(
-    device.on('displayChanged', handleVisibilityChange),
-    device.on('foregroundChanged', (isForeground) => {
-      if (isForeground) policy.recordTrigger('appOpened');
-      handleVisibilityChange();
-    }),
+    visibility.on('opened', () => policy.recordTrigger('appOpened')),
+    visibility.on('changed', handleVisibilityChange),
     browser.on('networkChanged', () => {
       policy.recordTrigger('networkChanged');
       // The host being retried may be on the previous network: choose again among those found now.
@@ -209,15 +194,7 @@ export function createSessionController(
 
   return {
     on: emitter.on,
-    showHostList(screen) {
-      const registration = { screen };
-      hostLists.add(registration);
-      handleVisibilityChange();
-      return () => {
-        hostLists.delete(registration);
-        handleVisibilityChange();
-      };
-    },
+    showHostList: visibility.showHostList,
     connectToHost(hostId) {
       const host = findConnectableHost(hostId);
       if (!host) return;
@@ -230,7 +207,8 @@ export function createSessionController(
       if (host) startConnection(host, false);
     },
     async connectOverUsb(signal) {
-      if (!options.isPro() || !canConnect() || connection?.stream || signal.aborted) return false;
+      const canProbe = options.isPro() && visibility.canConnect() && !connection?.stream;
+      if (!canProbe || signal.aborted) return false;
       const hasAnswered = replaceConnection(false).probeUsb(signal);
       reconcileState();
       return hasAnswered;
@@ -242,7 +220,7 @@ export function createSessionController(
     },
     sendInput: (events) => connection?.stream?.sendInput(events),
     dispose() {
-      isDisposed = true;
+      visibility.dispose();
       subscriptions.clear();
       closeConnection('userDisconnected');
       reconcileState();

@@ -1,9 +1,9 @@
 import { base64, hex } from '@scure/base';
 
-import { FakeStorage } from '../../../dev/fakeStorage';
-import { nodeCrypto } from '../../../dev/nodeCrypto';
 import { ensureDeviceIdentity, readStoredIdentity } from './deviceIdentity';
 import { createRecordStorage } from './recordStorage';
+import { FakeStorage } from '../../../dev/fakeStorage';
+import { nodeCrypto } from '../../../dev/nodeCrypto';
 
 let storage;
 let keyStore;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { FakeStorage } from '../../../dev/fakeStorage';
 import { createRecordStorage } from './recordStorage';
+import { FakeStorage } from '../../../dev/fakeStorage';
 
 const schema = z.object({ count: z.number() });
 

@@ -2,8 +2,8 @@ import { hex } from '@scure/base';
 import { encode } from 'dns-packet';
 import fc from 'fast-check';
 
-import { createRecords, encodeReply } from '../../tests/support/discoveryHarness';
 import { dnsCodec } from './dnsCodec';
+import { createRecords, encodeReply } from '../../tests/support/discoveryHarness';
 
 const PROPERTY_OPTIONS = { seed: 5353, numRuns: 2_000 };
 

@@ -1,10 +1,10 @@
-import { CELLULAR, HOTSPOT, WIFI } from '../../../tests/support/discoveryHarness';
 import {
   findInterfaceForAddress,
   getTransport,
   isOnLinkAddress,
   isUsableInterface,
 } from './interfaces';
+import { CELLULAR, HOTSPOT, WIFI } from '../../../tests/support/discoveryHarness';
 
 describe('isUsableInterface', () => {
   test.each([

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { isOnLinkAddress } from './interfaces';
 import {
   createDiscoveryHarness,
   createFingerprint,
@@ -7,7 +8,6 @@ import {
   encodeReply,
   WIFI,
 } from '../../../tests/support/discoveryHarness';
-import { isOnLinkAddress } from './interfaces';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -50,6 +50,17 @@ describe('joining records', () => {
       { type: 'A', name: 'Studio.local' },
     ]);
     expect(getHosts()).toHaveLength(1);
+  });
+
+  test('completes each instance of a truncated reply', async () => {
+    const { advertise, addResponder, getHosts, startDiscovery } = createDiscoveryHarness();
+    const [first, second, third] = [1, 2, 3].map((index) =>
+      createRecords({ label: `Mac ${index}`, fingerprint: createFingerprint(index) }),
+    );
+    advertise([...first, ...second.slice(0, 2), third[0]]);
+    addResponder(answerMinimally([...second.slice(1), ...third.slice(1)]));
+    await startDiscovery();
+    expect(getHosts().map(({ serviceName }) => serviceName)).toEqual(['Mac 1', 'Mac 2', 'Mac 3']);
   });
 
   test('asks an unanswered question once per round', async () => {

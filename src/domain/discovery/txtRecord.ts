@@ -1,5 +1,5 @@
-import { sanitizeHostName } from '../protocol/hostName';
 import type { DiscoveredHost } from './types';
+import { sanitizeHostName } from '../protocol/hostName';
 
 const MAX_PROTOCOL_VERSION = 0xffff;
 

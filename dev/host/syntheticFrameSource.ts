@@ -1,17 +1,24 @@
+import { hex } from '@scure/base';
+
 import type { FrameSource } from './types';
 
 const SMALL_FRAME_BYTE_COUNT = 256;
-const START_CODE = [0, 0, 0, 1];
-/** H.264 NAL unit headers: SPS, PPS and an IDR slice; a non-IDR slice. */
-const KEY_FRAME_HEADER = [0x67, 0x68, 0x65].flatMap((header) => [...START_CODE, header, 0xff]);
-const DELTA_FRAME_HEADER = [...START_CODE, 0x41];
 const FILLER_BYTE = 0xa5;
+
+/** An H.264 SPS that declares zero reorder frames, a PPS, and the start of an IDR slice. */
+const KEY_FRAME_HEADER = hex.decode(
+  '000000016742c02ad900780227e5c044000003000400000301e23c60c920' +
+    '0000000168cb83cb20' +
+    '0000000165888404',
+);
+/** The start of a P slice. */
+const DELTA_FRAME_HEADER = hex.decode('00000001419a381f');
 
 type FrameSizer = (request: { isKeyFrame: boolean; bitrateBps: number; fps: number }) => number;
 
 /**
- * Returns an always-changing source whose frames have Annex B structure and no picture.
- * `getFrameByteCount` must return at least 18. By default frames are small, which keeps tests fast.
+ * Returns an always-changing source whose frames have H.264 headers and no picture. By default the
+ * frames are small, which keeps tests fast.
  */
 export function createSyntheticFrameSource(
   getFrameByteCount: FrameSizer = () => SMALL_FRAME_BYTE_COUNT,
@@ -23,8 +30,10 @@ export function createSyntheticFrameSource(
       fps = config.fps;
     },
     encodeFrame(request) {
-      const data = new Uint8Array(getFrameByteCount({ ...request, fps })).fill(FILLER_BYTE);
-      data.set(request.isKeyFrame ? KEY_FRAME_HEADER : DELTA_FRAME_HEADER);
+      const header = request.isKeyFrame ? KEY_FRAME_HEADER : DELTA_FRAME_HEADER;
+      const byteCount = Math.max(header.length, Math.round(getFrameByteCount({ ...request, fps })));
+      const data = new Uint8Array(byteCount).fill(FILLER_BYTE);
+      data.set(header);
       return Promise.resolve(data);
     },
     applyInput() {},

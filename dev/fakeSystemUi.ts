@@ -12,6 +12,7 @@ export class FakeSystemUi implements SystemUi {
   isImmersive = false;
   isKeptAwake = false;
   isWifiLockHeld = false;
+  isBackIntercepted = false;
 
   hideSplashScreen(): void {
     this.isSplashVisible = false;
@@ -47,7 +48,12 @@ export class FakeSystemUi implements SystemUi {
   }
 
   interceptBack(listener: () => void): Unsubscribe {
-    return this.emitter.on('back', listener);
+    this.isBackIntercepted = true;
+    const unsubscribe = this.emitter.on('back', listener);
+    return () => {
+      this.isBackIntercepted = false;
+      unsubscribe();
+    };
   }
 
   pressBack(): void {

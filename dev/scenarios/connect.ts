@@ -39,6 +39,10 @@ export const connectScenarios = {
   'permission-request': ({ fakeLan }) => fakeLan.setPermission('undetermined', 'granted'),
   'permission-denied': ({ fakeLan }) => fakeLan.setPermission('denied', 'denied'),
   'several-hosts': severalHostsScenario,
+  countdown: async (simulation) => {
+    await severalHostsScenario(simulation);
+    await pairedScenario(simulation);
+  },
   'many-hosts': ({ addHost }) => {
     for (let number = 2; number <= MAX_LISTED_HOST_COUNT; number++) addHost(`Lab iMac ${number}`);
   },
@@ -62,6 +66,13 @@ export const connectScenarios = {
     const formerHost = simulation.addHost(simulation.fakeHost.hostName);
     simulation.fakeLan.detachHost(formerHost);
     await seedPairing(simulation, formerHost);
+  },
+  'video-unsupported': async (simulation) => {
+    await pairedScenario(simulation);
+    const { videoDecoder } = simulation.services;
+    const configureDecoder = videoDecoder.configure.bind(videoDecoder);
+    // The preview's decoder has no HEVC.
+    videoDecoder.configure = (config) => configureDecoder({ ...config, codec: 'hevc' });
   },
   folded: ({ fakeDevice }) => fakeDevice.setFolded(true),
 } satisfies Record<string, Scenario>;

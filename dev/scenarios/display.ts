@@ -5,7 +5,7 @@ import type { Scenario } from './types';
 export const displayScenarios = {
   paired: pairedScenario,
   'paired-pro': pairedProScenario,
-  'first-stream': (simulation) => seedPairing(simulation).then(() => {}),
+  'first-stream': (simulation) => seedPairing(simulation),
   'weak-network': async (simulation) => {
     await pairedScenario(simulation);
     simulation.fakeHost.setLatency(220);

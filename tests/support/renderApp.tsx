@@ -37,6 +37,12 @@ export async function pressControl(
   await advanceTime(0);
 }
 
+/** Presses a dialog's button, which is rendered after the one of the same name that opened it. */
+export async function confirmDialog(name: string) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  await advanceTime(0);
+}
+
 export interface RenderOptions {
   scenario?: Scenario;
   initialUrl?: string;

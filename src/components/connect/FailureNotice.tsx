@@ -64,11 +64,7 @@ export function FailureNotice({ failure, onHotspotHelp }: Props): ReactElement {
         )}
       </Notice>
       {isForgetOpen && conflictingHost && (
-        <ForgetDialog
-          host={conflictingHost}
-          onForgotten={dismiss}
-          onClose={() => setIsForgetOpen(false)}
-        />
+        <ForgetDialog host={conflictingHost} onClose={() => setIsForgetOpen(false)} />
       )}
     </Entrance>
   );

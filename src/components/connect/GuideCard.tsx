@@ -23,7 +23,7 @@ export function GuideCard({ guide, icon, tone, children }: Props): ReactElement 
   const { t } = useTranslation('connect');
   const steps = t(`${guide}.steps`, { returnObjects: true });
   return (
-    <Card className="gap-5 p-6">
+    <Card className="grow justify-between gap-5 p-6">
       <View className="flex-row items-center gap-4">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1 gap-0.5">

@@ -16,7 +16,7 @@ export function InlineHotspotHelp(): ReactElement {
   const { t } = useTranslation('connect');
   const { systemUi } = useServices();
   return (
-    <View className="gap-3">
+    <View className="grow gap-3">
       <GuideCard guide="hotspot" icon="radio-outline">
         <Button
           label={t('hotspot.action')}
@@ -47,7 +47,7 @@ export function HotspotHelpSheet({ onClose }: { onClose(): void }): ReactElement
 export function HotspotHelpLink({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation('connect');
   return (
-    <Card className="mt-auto px-5">
+    <Card className="px-5">
       <LinkRow
         icon="radio-outline"
         iconColor="accent"

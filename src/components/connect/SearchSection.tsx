@@ -12,6 +12,7 @@ export function SearchSection({ children }: { children: ReactNode }): ReactEleme
   return (
     <Section
       label={t('onThisNetwork')}
+      className="grow"
       accessory={
         <View className="flex-row items-center gap-2">
           <Pulse>
@@ -23,7 +24,7 @@ export function SearchSection({ children }: { children: ReactNode }): ReactEleme
         </View>
       }
     >
-      <View className="gap-3">{children}</View>
+      <View className="grow gap-3">{children}</View>
     </Section>
   );
 }

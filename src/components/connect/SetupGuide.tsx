@@ -24,7 +24,7 @@ export function SetupGuide({ view, onRequestPermission }: Props): ReactElement {
   const { systemUi } = useServices();
   const { icon, tone, systemPage } = GUIDES[view];
   return (
-    <Section label={t(`${view}.label`)}>
+    <Section label={t(`${view}.label`)} className="grow">
       <GuideCard guide={view} icon={icon} tone={tone}>
         <Button
           label={t(`${view}.action`)}

@@ -11,17 +11,16 @@ import { Text } from '../ui/Text';
 
 interface Props {
   host: PairedHost;
-  onForgotten?(): void;
   onClose(): void;
 }
 
-export function ForgetDialog({ host, onForgotten, onClose }: Props): ReactElement {
+export function ForgetDialog({ host, onClose }: Props): ReactElement {
   const { t } = useTranslation(['devices', 'common']);
   const forgetHost = useStore(useStores().pairedHosts, (state) => state.forgetHost);
 
-  async function confirmForget(): Promise<void> {
+  function confirmForget(): void {
     onClose();
-    if (await forgetHost(host.id)) onForgotten?.();
+    void forgetHost(host.id);
   }
 
   return (

@@ -9,8 +9,9 @@ export function Backdrop(): ReactElement {
   return (
     <LinearGradient
       colors={[colors.glow, colors.background]}
-      start={{ x: 0.1, y: 0 }}
-      end={{ x: 0.35, y: 0.6 }}
+      locations={[0, 0.55]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 0.7, y: 1 }}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -22,7 +22,7 @@ export function HeroPanel({ illustration, title, message, children }: Props): Re
       className={`grow items-center justify-center rounded-panel border border-border bg-panel ${isDense ? 'gap-5 p-6' : 'gap-8 p-10'}`}
     >
       <View className={`w-full ${isDense ? 'max-w-76' : 'max-w-120'}`}>{illustration}</View>
-      <View className="max-w-100 gap-2">
+      <View className="max-w-96 gap-2">
         <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>

@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -17,14 +16,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** Fades decorative children out and in for as long as it is mounted. */
+/** Fades decorative children out and in while mounted. Reanimated skips this under reduced motion. */
 export function Pulse({ style, children }: Props): ReactElement {
-  const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
   useEffect(() => {
-    if (isMotionReduced) return;
     opacity.set(withRepeat(withTiming(DIMMED_OPACITY, { duration: motion.pulseMs / 2 }), -1, true));
-  }, [opacity, isMotionReduced]);
+  }, [opacity]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
   return (
     <Animated.View aria-hidden style={[style, animatedStyle]}>

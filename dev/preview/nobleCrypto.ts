@@ -1,9 +1,9 @@
 import type { CryptoPrimitives } from '@/domain/protocol/cryptoPrimitives';
-import { gcm } from '@noble/ciphers/aes';
-import { x25519 } from '@noble/curves/ed25519';
-import { hmac } from '@noble/hashes/hmac';
-import { sha256 } from '@noble/hashes/sha2';
-import { randomBytes } from '@noble/hashes/utils';
+import { gcm } from '@noble/ciphers/aes.js';
+import { x25519 } from '@noble/curves/ed25519.js';
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { randomBytes } from '@noble/hashes/utils.js';
 
 /** WebCrypto is asynchronous, and the protocol needs synchronous primitives. */
 export const nobleCrypto: CryptoPrimitives = {

@@ -24,7 +24,10 @@ export function TabletFrame({ appUrl, size }: Props): ReactElement {
   );
   return (
     <div ref={stageRef} className="tablet-stage">
-      <div className="tablet-frame" style={{ padding: BEZEL_WIDTH_PX, scale }}>
+      <div
+        className="tablet-frame"
+        style={{ padding: BEZEL_WIDTH_PX, transform: `scale(${scale})` }}
+      >
         <iframe title="Tablet" src={appUrl} width={size.width} height={size.height} />
       </div>
     </div>

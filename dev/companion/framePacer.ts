@@ -2,7 +2,7 @@
 const MAX_BURST_MS = 100;
 
 /** A token bucket that holds a stream to a changing bitrate by delaying its next frame. */
-export interface FramePacer {
+interface FramePacer {
   readonly isFrameAllowed: boolean;
   recordFrame(byteCount: number, bitrateBps: number): void;
 }

@@ -12,7 +12,7 @@ const keySchema = z
   .transform((text) => hex.decode(text));
 const stateSchema = z.object({ privateKey: keySchema, tabletKeys: z.array(keySchema) });
 
-export interface CompanionState {
+interface CompanionState {
   privateKey: Uint8Array;
   /** The public keys of the paired tablets. */
   tabletKeys: readonly Uint8Array[];

@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
 import { encode } from 'dns-packet';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { dnsCodec } from './dnsCodec';
 import { createRecords, encodeReply } from '../../tests/support/discoveryHarness';

@@ -8,7 +8,7 @@ interface HostEntry {
   expiryTimer: ReturnType<typeof setTimeout>;
 }
 
-export interface HostRegistry {
+interface HostRegistry {
   /** Merges `service` into the host with its fingerprint. Ignores a new host past the limit. */
   addService(service: ResolvedService): void;
 }

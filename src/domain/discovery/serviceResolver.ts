@@ -17,7 +17,7 @@ interface PendingInstance {
   addresses: string[];
 }
 
-export interface ServiceResolver {
+interface ServiceResolver {
   /** Returns the services that `records` completes, and the follow-up questions not asked yet. */
   addReply(records: readonly DnsRecord[]): {
     services: ResolvedService[];

@@ -7,7 +7,7 @@ import type { CleanupScope, ManagedProcess } from './managedProcess';
 import type { NetworkNamespace } from './namespaces';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
-export type AvahiService = Omit<DiscoveredHost, 'addresses' | 'seenAt'>;
+type AvahiService = Omit<DiscoveredHost, 'addresses' | 'seenAt'>;
 
 const DAEMON_CONFIG = `[server]
 host-name=test-mac

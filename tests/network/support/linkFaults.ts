@@ -1,7 +1,7 @@
 import type { LinkEnd, NetworkNamespace } from './namespaces';
 
-/** About 10 full-size packets: enough for the timer resolution, too little to hide a rate change. */
-const BURST_BYTE_COUNT = 16_000;
+/** Two full-size packets. A larger bucket would pass a small frame with no serialization delay. */
+const BURST_BYTE_COUNT = 3_100;
 
 /** Limits what `end` sends. A packet is dropped once it would queue for over `maxQueueDelayMs`. */
 export function setEgressRate(

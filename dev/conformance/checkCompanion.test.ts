@@ -70,8 +70,8 @@ const FAULTY_HOSTS = {
   'capture-clock': () => createHostThatSends('frameStart', setByte(CAPTURE_TIME_HIGH_BYTE, 1)),
   'no-periodic-key-frames': () =>
     createHostThatReads(MESSAGE_TYPE_BYTES.ping, (ping) => {
-      // One ping in every 3 s arrives as a keyFrameRequest.
-      const isReplaced = Math.floor(performance.now() / 500) % 6 === 5;
+      // One ping in the middle of the recording arrives as a keyFrameRequest.
+      const isReplaced = Math.floor(performance.now() / 500) === 4;
       return isReplaced ? setByte(0, MESSAGE_TYPE_BYTES.keyFrameRequest)(ping) : ping;
     }),
   'key-frame-request': () => createHostThatReads(MESSAGE_TYPE_BYTES.keyFrameRequest, dropMessage),

@@ -1,6 +1,7 @@
 import type { InputEvent } from '@/domain/input/inputEvent';
 import type { ByteStream } from '@/domain/protocol/byteStream';
 import { createHostLinkFactory } from '@/domain/protocol/hostLink';
+import { LinkError } from '@/domain/protocol/linkError';
 import { generateKeyPair } from '@/domain/protocol/noiseHandshake';
 import type { ConnectResult, HostTarget, TabletProfile } from '@/domain/protocol/types';
 import { createVideoReceiver } from '@/domain/video/videoReceiver';
@@ -141,4 +142,31 @@ export async function connectPaired(host = createTestHost(), options: LinkOption
   const tablet = options.tablet ?? createTabletProfile();
   host.trustTablet(tablet.keyPair.publicKey);
   return Object.assign(await connectLink(host, { ...options, tablet }), { host });
+}
+
+/** Returns `stream` with some of its members replaced. */
+export function overrideStream(stream: ByteStream, overrides: Partial<ByteStream>): ByteStream {
+  return Object.create(stream, Object.getOwnPropertyDescriptors(overrides));
+}
+
+/** Returns a `wrapStream` that passes each received chunk through `rewriteChunk`. */
+export function rewriteReceivedBytes(rewriteChunk: (chunk: Uint8Array) => Uint8Array[]) {
+  return (stream: ByteStream) =>
+    overrideStream(stream, {
+      on: (name, listener) =>
+        name === 'data'
+          ? stream.on('data', (chunk) => rewriteChunk(chunk).forEach((part) => listener(part)))
+          : stream.on(name, listener),
+    });
+}
+
+/** Returns the `LinkFailure` that `action` throws, or null if it returns. Rethrows other errors. */
+export function catchFailure(action: () => unknown) {
+  try {
+    action();
+    return null;
+  } catch (error) {
+    if (error instanceof LinkError) return error.failure;
+    throw error;
+  }
 }

@@ -6,9 +6,8 @@ import { ENTITLEMENT_KEY } from '@/stores/entitlementStore';
 import type { Simulation } from '../simulation';
 import type { Scenario } from './types';
 
-/** Caches a yearly subscription whose period ends `remainingDays` from now, or ended if negative. */
-async function seedCachedPro({ services }: Simulation, remainingDays: number): Promise<void> {
-  const expiresAt = Date.now() + remainingDays * DAY_MS;
+/** Caches a yearly subscription that the fake store does not have. Call it before launch. */
+export async function seedCachedPro({ services }: Simulation, expiresAt: number): Promise<void> {
   const entitlement: Entitlement = {
     isPro: true,
     productId: 'yearly',
@@ -19,9 +18,10 @@ async function seedCachedPro({ services }: Simulation, remainingDays: number): P
   await createRecordStorage(services.storage).writeRecord(ENTITLEMENT_KEY, entitlement);
 }
 
+/** A negative `remainingDays` puts the end of the cached period in the past. */
 function createOfflineProScenario(remainingDays: number): Scenario {
   return async (simulation) => {
-    await seedCachedPro(simulation, remainingDays);
+    await seedCachedPro(simulation, Date.now() + remainingDays * DAY_MS);
     simulation.fakeBilling.setOffline(true);
   };
 }
@@ -37,7 +37,7 @@ export const proScenarios = {
   'pro-subscribed': ({ fakeBilling }) => fakeBilling.grantSubscription(),
   'pro-restorable': ({ fakeBilling }) => fakeBilling.addRestorableSubscription(),
   'pro-expired': async (simulation) => {
-    await seedCachedPro(simulation, -10);
+    await seedCachedPro(simulation, Date.now() - 10 * DAY_MS);
     simulation.fakeBilling.setTrialEligible(false);
   },
   'pro-offline': ({ fakeBilling }) => fakeBilling.setOffline(true),

@@ -1,7 +1,7 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { startUsbProbe } from '@/domain/usb/usbCheck';
+import { startQuickUsbCheck } from '@/domain/usb/usbCheck';
 import { useStores } from '@/providers/StoresProvider';
 
 interface UsbShortcut {
@@ -18,7 +18,7 @@ export function useUsbShortcut(): UsbShortcut {
   useFocusEffect(
     useCallback(() => {
       if (!isProbing) return;
-      const cancelProbe = startUsbProbe(sessionController, (isLinkUp) => {
+      const cancelProbe = startQuickUsbCheck(sessionController, (isLinkUp) => {
         setIsProbing(false);
         if (!isLinkUp) router.navigate('/usb-setup');
       });

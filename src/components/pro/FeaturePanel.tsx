@@ -10,6 +10,9 @@ import { Flourish } from '../illustrations/Flourish';
 import { Text } from '../ui/Text';
 import { FeatureList } from './FeatureList';
 
+/** The accent, from 20% opacity to none. */
+const GLOW_COLORS = [`${colors['accent-fill']}33`, `${colors['accent-fill']}00`] as const;
+
 interface Props {
   isUnlocked: boolean;
   isInSheet?: boolean;
@@ -24,7 +27,7 @@ export function FeaturePanel({ isUnlocked, isInSheet = false }: Props): ReactEle
       className={`grow overflow-hidden rounded-panel border border-accent/20 bg-panel ${isDense ? 'gap-3 p-5' : 'gap-5 p-8'}`}
     >
       <LinearGradient
-        colors={[colors['accent-tint'], colors.panel]}
+        colors={GLOW_COLORS}
         start={{ x: 0.2, y: 0 }}
         end={{ x: 0.6, y: 0.8 }}
         style={StyleSheet.absoluteFill}

@@ -20,9 +20,11 @@ interface Props {
 
 export function PlanPicker({ model, plans, trialEndsAt, hasSchedule }: Props): ReactElement {
   const { t } = useTranslation('pro');
-  const { isPro, currentProductId, selectedProductId } = model;
+  const { isPro, currentProductId, selectedProductId, feedback } = model;
   const savingPercent = getYearlySavingPercent(plans);
   const selectedPlan = plans.find(({ productId }) => productId === selectedProductId);
+  // The disabled button of the current plan gives its room to a message.
+  const hasButton = selectedProductId !== currentProductId || feedback === null;
   const label = t(isPro ? 'plans.change' : 'plans.choose');
   return (
     <>
@@ -43,7 +45,7 @@ export function PlanPicker({ model, plans, trialEndsAt, hasSchedule }: Props): R
       {selectedPlan && hasSchedule && (
         <PaymentSchedule plan={selectedPlan} trialEndsAt={trialEndsAt} />
       )}
-      {selectedPlan && (
+      {selectedPlan && hasButton && (
         <PurchaseButton plan={selectedPlan} currentProductId={currentProductId} requests={model} />
       )}
     </>

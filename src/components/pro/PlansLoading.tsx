@@ -14,8 +14,8 @@ export function PlansLoading(): ReactElement {
   const { t } = useTranslation('pro');
   return (
     <>
-      <Section label={t('plans.label')} className="grow">
-        <View aria-hidden className="grow flex-row gap-3">
+      <Section label={t('plans.label')}>
+        <View aria-hidden className="h-36 flex-row gap-3">
           {PRODUCT_IDS.map((productId) => (
             <Card key={productId} className="flex-1 gap-3 p-5">
               <View className="h-5 w-20 rounded-badge bg-control" />
@@ -25,7 +25,7 @@ export function PlansLoading(): ReactElement {
           ))}
         </View>
       </Section>
-      <Card className="min-h-14 flex-row items-center justify-center gap-3">
+      <Card className="min-h-14 grow flex-row items-center justify-center gap-3">
         <Spinner />
         <Text color="secondary">{t('plans.loading')}</Text>
       </Card>

@@ -34,7 +34,7 @@ export function SubscriptionPane({ model, isDense }: Props): ReactElement {
         />
       )}
       {feedback && <FeedbackNotice feedback={feedback} onDismiss={model.dismissFeedback} />}
-      <StoreActions requests={model} isDense={isDense || status !== 'free'} />
+      <StoreActions requests={model} isDense={isDense} />
     </>
   );
 }

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { useUsbSteps } from '@/hooks/useUsbSteps';
 
 import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { TwoPanes } from '../ui/TwoPanes';
 import { UsbCheckProgress } from './UsbCheckProgress';
 import { UsbHero } from './UsbHero';
@@ -12,6 +16,7 @@ import { UsbStepCard } from './UsbStepCard';
 
 export function UsbSteps(): ReactElement {
   const { t } = useTranslation('usb');
+  const { isShort } = useLayout();
   const model = useUsbSteps();
   const { steps, check, isLinkUp, currentStepId, hasCurrentStepFailed } = model;
   const unlinkedState = hasCurrentStepFailed ? 'timedOut' : 'idle';
@@ -39,6 +44,16 @@ export function UsbSteps(): ReactElement {
           onOpenPage={model.openSystemPage}
         />
       ))}
+      {!isShort && (
+        <View className="flex-row items-center gap-4 px-5 py-3">
+          <View className="w-9 items-center">
+            <Icon name="shield-checkmark-outline" color="muted" />
+          </View>
+          <Text variant="caption" color="muted" className="flex-1">
+            {t('safetyNote')}
+          </Text>
+        </View>
+      )}
       {renderFooter()}
     </TwoPanes>
   );

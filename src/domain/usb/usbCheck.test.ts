@@ -1,4 +1,4 @@
-import { startUsbCheck, startUsbProbe } from './usbCheck';
+import { startUsbCheck, startQuickUsbCheck } from './usbCheck';
 
 const connectOverUsb = jest.fn<Promise<boolean>, [AbortSignal]>();
 const onFinish = jest.fn();
@@ -61,16 +61,16 @@ describe('startUsbCheck', () => {
   });
 });
 
-describe('startUsbProbe', () => {
+describe('startQuickUsbCheck', () => {
   it('fails at once when the dial is refused', async () => {
-    startUsbProbe({ connectOverUsb }, onFinish);
+    startQuickUsbCheck({ connectOverUsb }, onFinish);
     await jest.advanceTimersByTimeAsync(0);
     expect(onFinish.mock.calls).toEqual([[false]]);
   });
 
   it('fails at 2 s when the endpoint stays silent', async () => {
     connectOverUsb.mockImplementation(hangUntilAborted);
-    startUsbProbe({ connectOverUsb }, onFinish);
+    startQuickUsbCheck({ connectOverUsb }, onFinish);
     await jest.advanceTimersByTimeAsync(2_000);
     expect(onFinish.mock.calls).toEqual([[false]]);
   });

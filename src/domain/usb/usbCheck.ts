@@ -1,7 +1,7 @@
 import type { SessionController } from '../session/types';
 
 export const USB_CHECK_TIMEOUT_MS = 20_000;
-const USB_PROBE_TIMEOUT_MS = 2_000;
+const QUICK_CHECK_TIMEOUT_MS = 2_000;
 const REDIAL_DELAY_MS = 1_000;
 
 type UsbDialer = Pick<SessionController, 'connectOverUsb'>;
@@ -55,10 +55,10 @@ export function startUsbCheck(
   return dialUsb(dialer, { timeoutMs: USB_CHECK_TIMEOUT_MS, shouldRedial: true }, onFinish);
 }
 
-/** Dials once, for at most 2 s. Returns a function that cancels the probe. */
-export function startUsbProbe(
+/** Dials once, for at most 2 s. Returns a function that cancels the check. */
+export function startQuickUsbCheck(
   dialer: UsbDialer,
   onFinish: (isLinkUp: boolean) => void,
 ): () => void {
-  return dialUsb(dialer, { timeoutMs: USB_PROBE_TIMEOUT_MS, shouldRedial: false }, onFinish);
+  return dialUsb(dialer, { timeoutMs: QUICK_CHECK_TIMEOUT_MS, shouldRedial: false }, onFinish);
 }

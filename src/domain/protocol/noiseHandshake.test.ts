@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { TextDecoder as NodeTextDecoder } from 'node:util';
 
 import createNoiseLibrary from 'noise-c.wasm';
 
@@ -26,10 +27,11 @@ describe('against noise-c', () => {
 
   beforeAll(async () => {
     const wasmBinary = readFileSync(require.resolve('noise-c.wasm/src/noise-c.wasm'));
-    // React Native defines `window`, so the loader assumes a browser and reads `document`.
-    globalThis.document = {};
+    // The loader takes React Native's `window` for a browser, and needs a UTF-16 decoder.
+    const { document, TextDecoder } = globalThis;
+    Object.assign(globalThis, { document: {}, TextDecoder: NodeTextDecoder });
     noise = await new Promise((resolve) => createNoiseLibrary({ wasmBinary }, resolve));
-    delete globalThis.document;
+    Object.assign(globalThis, { document, TextDecoder });
   });
 
   function createReferencePeer(role) {

@@ -1,5 +1,5 @@
 import { hex } from '@scure/base';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { concatBytes } from './bytes';
 import { encodePreamble, encodeRecord, RecordParser } from './records';

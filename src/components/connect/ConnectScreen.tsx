@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useConnectScreen } from '@/hooks/useConnectScreen';
 import { useUsbShortcut } from '@/hooks/useUsbShortcut';
 
 import { UnfoldMessage } from '../display/UnfoldMessage';
+import { Backdrop } from '../ui/Backdrop';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { TwoPanes } from '../ui/TwoPanes';
@@ -25,9 +27,10 @@ export function ConnectScreen(): ReactElement {
 
   if (isFolded) {
     return (
-      <Screen title={t('title')}>
+      <View className="flex-1">
+        <Backdrop />
         <UnfoldMessage />
-      </Screen>
+      </View>
     );
   }
 
@@ -44,7 +47,7 @@ export function ConnectScreen(): ReactElement {
         />
       }
     >
-      <TwoPanes hero={<ConnectHero view={view} />}>
+      <TwoPanes hero={<ConnectHero view={view} />} hasAlert={failure !== null}>
         {failure && <FailureNotice failure={failure} onHotspotHelp={openHotspotHelp} />}
         {hasHostList && (
           <SearchSection>

@@ -23,8 +23,8 @@ export function GuideCard({ guide, icon, tone, children }: Props): ReactElement 
   const { t } = useTranslation('connect');
   const steps = t(`${guide}.steps`, { returnObjects: true });
   return (
-    <Card className="grow justify-between gap-5 p-6">
-      <View className="flex-row items-center gap-4">
+    <Card className="grow p-6">
+      <View className="flex-row items-center gap-4 pb-4">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1 gap-0.5">
           <Text variant="subheading">{t(`${guide}.title`)}</Text>
@@ -34,14 +34,17 @@ export function GuideCard({ guide, icon, tone, children }: Props): ReactElement 
         </View>
       </View>
       {steps.map(({ title, description }, index) => (
-        <View key={title} className="flex-row items-center gap-4">
+        <View
+          key={title}
+          className="grow flex-row items-center gap-4 border-t border-border py-2.5"
+        >
           <View className="w-12 items-center">
             <StepNumber number={index + 1} />
           </View>
           <TitledText title={title} description={description} />
         </View>
       ))}
-      {children}
+      <View className="pt-2">{children}</View>
     </Card>
   );
 }

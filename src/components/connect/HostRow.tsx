@@ -53,7 +53,7 @@ export function HostRow({ row, onConnect, onCancel }: Props): ReactElement {
             <IconTile icon="laptop-outline" tone={pairedHost ? 'accent' : 'neutral'} />
           )}
           <View className="flex-1 gap-0.5">
-            <Text variant="subheading" numberOfLines={1}>
+            <Text variant="subheading" numberOfLines={1} className="text-left">
               {name}
             </Text>
             <HostStatusText row={row} />

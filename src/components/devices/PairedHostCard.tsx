@@ -32,7 +32,12 @@ export function PairedHostCard({ host, isNearby, onAutoConnectChange }: Props): 
         <IconTile icon="laptop-outline" tone={isNearby ? 'accent' : 'neutral'} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-3">
-            <Text role="heading" variant="subheading" numberOfLines={1} className="flex-1">
+            <Text
+              role="heading"
+              variant="subheading"
+              numberOfLines={1}
+              className="flex-1 text-left"
+            >
               {hostName}
             </Text>
             <Badge

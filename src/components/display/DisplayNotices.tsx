@@ -58,10 +58,11 @@ export function DisplayNotices({
           tone={proPrompt === 'proHint' ? 'accent' : 'warning'}
           title={t(`${proPrompt}.title`)}
           message={t(`${proPrompt}.message`)}
+          inlineAction={
+            <Button label={t('proHint.action')} variant="primary" onPress={onOpenPro} />
+          }
           onDismiss={onDismissProPrompt}
-        >
-          <Button label={t('proHint.action')} variant="primary" onPress={onOpenPro} />
-        </Notice>
+        />
       )}
       {isAdviceVisible && advice && (
         <Notice

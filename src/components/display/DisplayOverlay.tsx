@@ -54,7 +54,7 @@ export function DisplayOverlay({
           <View className="grow basis-116 flex-row items-center gap-4">
             <IconTile icon={TRANSPORT_ICONS[transport]} />
             <View className="flex-1">
-              <Text variant="action" numberOfLines={1}>
+              <Text variant="action" numberOfLines={1} className="text-left">
                 {hostName}
               </Text>
               <Text variant="caption" color="muted" numberOfLines={1}>

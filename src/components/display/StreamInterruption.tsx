@@ -34,7 +34,7 @@ export function StreamInterruption({ kind, stream, onDisconnect }: Props): React
   const { t } = useTranslation('display');
   const expiresAt = stream.state === 'reconnecting' ? stream.expiresAt : null;
   return (
-    <View className="absolute inset-0 bg-black/85">
+    <View className="absolute inset-0 bg-scrim">
       {kind !== 'reconnecting' && <Backdrop />}
       {kind === 'folded' ? (
         <UnfoldMessage>
@@ -49,11 +49,12 @@ export function StreamInterruption({ kind, stream, onDisconnect }: Props): React
               <Spinner isLarge />
             )
           }
+          hasPanel={kind === 'reconnecting'}
           title={t(`${kind}.title`, { hostName: stream.hostName })}
           message={t(`${kind}.message`, { hostName: stream.hostName })}
         >
           {expiresAt !== null && (
-            <View className="w-60">
+            <View className="self-stretch">
               <CountdownBar endsAt={expiresAt} durationMs={SILENCE_TIMEOUT_MS} />
             </View>
           )}

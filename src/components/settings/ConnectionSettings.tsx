@@ -24,6 +24,7 @@ export function ConnectionSettings(): ReactElement {
       <Section label={t('connection.newComputers')}>
         <RowGroup>
           <SwitchRow
+            icon="sync-outline"
             title={t('connection.autoConnect')}
             description={t('connection.autoConnectDescription')}
             isOn={preferences.autoConnectDefault}

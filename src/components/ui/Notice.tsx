@@ -23,18 +23,30 @@ interface Props {
   tone: Tone;
   title: string;
   message?: string;
+  /** One short button beside the text, where a second line would cover too much. */
+  inlineAction?: ReactNode;
   onDismiss?(): void;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
 
 /** A status or error card. Screen readers announce it when it appears or its title changes. */
-export function Notice({ icon, tone, title, message, onDismiss, children }: Props): ReactElement {
+export function Notice({
+  icon,
+  tone,
+  title,
+  message,
+  inlineAction,
+  onDismiss,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(title);
   const hasActions = Children.toArray(children).length > 0;
   return (
-    <View className={`flex-row gap-4 rounded-card border bg-card p-4 ${BORDER_CLASS_NAMES[tone]}`}>
+    <View
+      className={`flex-row items-start gap-4 rounded-card border bg-card p-4 ${BORDER_CLASS_NAMES[tone]}`}
+    >
       <IconTile icon={icon} tone={tone} />
       <View className="flex-1 gap-3">
         <View className="min-h-12 justify-center gap-0.5">
@@ -47,6 +59,7 @@ export function Notice({ icon, tone, title, message, onDismiss, children }: Prop
         </View>
         {hasActions && <View className="flex-row flex-wrap gap-3">{children}</View>}
       </View>
+      {inlineAction}
       {onDismiss && (
         <IconButton
           icon="close"

@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     gap: 12,
     pointerEvents: 'box-none',
   },
-  notice: { width: '100%', maxWidth: 560, pointerEvents: 'box-none' },
+  notice: { width: '100%', maxWidth: 640, pointerEvents: 'box-none' },
 });

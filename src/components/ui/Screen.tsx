@@ -39,21 +39,21 @@ export function Screen({ title, subtitle, accessory, onBack, children }: Props):
           paddingRight: insets.right + sidePaddingDp,
         }}
       >
-        <View className="min-h-12 flex-row items-center gap-4">
+        <View className="flex-row items-start gap-4">
           {onBack && (
             <IconButton icon="arrow-back" accessibilityLabel={t('actions.back')} onPress={onBack} />
           )}
           <View className="flex-1">
-            <Text role="heading" variant="title" numberOfLines={1}>
+            <Text role="heading" variant="title" numberOfLines={1} className="py-1">
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" className="-mt-1">
                 {subtitle}
               </Text>
             )}
           </View>
-          {accessory}
+          <View className="min-h-12 justify-center">{accessory}</View>
         </View>
         {children}
       </View>

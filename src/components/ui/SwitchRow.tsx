@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
 import { SwitchTrack } from './SwitchTrack';
 import { TitledText } from './TitledText';
 
 interface Props {
+  icon?: IconName;
   title: string;
   description?: string;
   isOn: boolean;
@@ -15,6 +17,7 @@ interface Props {
 
 /** A row for a `RowGroup`. The whole row is the switch's touch target. */
 export function SwitchRow({
+  icon,
   title,
   description,
   isOn,
@@ -30,6 +33,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       className="min-h-15 flex-row items-center gap-4 py-3 active:opacity-70"
     >
+      {icon && <Icon name={icon} color="secondary" />}
       <TitledText title={title} description={description} />
       <SwitchTrack isOn={isOn} />
     </Pressable>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -6,16 +6,23 @@ import { useLayout } from '@/hooks/useLayout';
 interface Props {
   /** The left pane, or the top one when stacked. Give its root the `grow` class. */
   hero: ReactNode;
+  /** Turning true scrolls the right pane to its top, where the alert is. */
+  hasAlert?: boolean;
   /** The right pane. A child with `mt-auto` sits at its bottom. */
   children: ReactNode;
 }
 
 /** Two panes that scroll separately, or one scrolling column when the window is narrow. */
-export function TwoPanes({ hero, children }: Props): ReactElement {
+export function TwoPanes({ hero, hasAlert = false, children }: Props): ReactElement {
   const { isStacked, isCompact } = useLayout();
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (hasAlert) scrollView.current?.scrollTo({ y: 0 });
+  }, [hasAlert]);
+
   if (isStacked) {
     return (
-      <ScrollView className="flex-1" contentContainerClassName="grow gap-6">
+      <ScrollView ref={scrollView} className="flex-1" contentContainerClassName="grow gap-6">
         <View className="grow">{hero}</View>
         <View className="gap-3">{children}</View>
       </ScrollView>
@@ -27,7 +34,9 @@ export function TwoPanes({ hero, children }: Props): ReactElement {
         <ScrollView contentContainerClassName="grow">{hero}</ScrollView>
       </View>
       <View className="flex-[54]">
-        <ScrollView contentContainerClassName="grow gap-3">{children}</ScrollView>
+        <ScrollView ref={scrollView} contentContainerClassName="grow gap-3">
+          {children}
+        </ScrollView>
       </View>
     </View>
   );

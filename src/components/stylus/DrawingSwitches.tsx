@@ -9,11 +9,16 @@ import { SwitchRow } from '../ui/SwitchRow';
 
 const SWITCH_NAMES = ['hoverCursor', 'palmRejection', 'localStrokePreview'] as const;
 
-export function DrawingSwitches(): ReactElement {
+interface Props {
+  /** Layout classes only. */
+  className?: string;
+}
+
+export function DrawingSwitches({ className }: Props): ReactElement {
   const { t } = useTranslation('stylus');
   const { preferences, updatePreferences } = useStylusOptions();
   return (
-    <OptionSection label={t('switches.title')}>
+    <OptionSection label={t('switches.title')} className={className}>
       <RowGroup>
         {SWITCH_NAMES.map((name) => (
           <SwitchRow

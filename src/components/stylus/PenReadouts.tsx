@@ -8,7 +8,7 @@ import type { PenTester } from '@/hooks/penTester';
 import { Text } from '../ui/Text';
 
 /** The canvas width that fits the four readouts in one row, at a font scale of 1. */
-const ONE_ROW_WIDTH_DP = 420;
+const ONE_ROW_WIDTH_DP = 340;
 
 export function PenReadouts({ tester }: { tester: PenTester }): ReactElement {
   const { t } = useTranslation('stylus');
@@ -22,22 +22,27 @@ export function PenReadouts({ tester }: { tester: PenTester }): ReactElement {
       : t(`readouts.${unit}`, { value: Math.round(value) });
   }
 
+  // Fixed shares of the row, so that a changing value never moves its neighbors.
   const readouts = [
-    { label: t('readouts.pressure'), value: formatValue('percent', (reading.pressure ?? 0) * 100) },
-    { label: t('readouts.tilt'), value: formatValue('degrees', reading.leanDeg) },
-    { label: t('readouts.pen'), value: t(`readouts.states.${reading.state}`) },
-    { label: t('readouts.sampleRate'), value: formatValue('hertz', reading.sampleRateHz) },
-  ];
-  const widthClassName = canvasWidthDp >= ONE_ROW_WIDTH_DP * fontScale ? 'w-1/4' : 'w-1/2';
+    {
+      name: 'pressure',
+      share: '23%',
+      value: formatValue('percent', (reading.pressure ?? 0) * 100),
+    },
+    { name: 'tilt', share: '18%', value: formatValue('degrees', reading.leanDeg) },
+    { name: 'pen', share: '31%', value: t(`readouts.states.${reading.state}`) },
+    { name: 'sampleRate', share: '27%', value: formatValue('hertz', reading.sampleRateHz) },
+  ] as const;
+  const isOneRow = canvasWidthDp >= ONE_ROW_WIDTH_DP * fontScale;
   return (
     <View className="flex-row flex-wrap gap-y-2 py-3.5 pl-5">
-      {readouts.map(({ label, value }) => (
-        <View key={label} accessible className={widthClassName}>
+      {readouts.map(({ name, share, value }) => (
+        <View key={name} accessible style={{ width: isOneRow ? share : '49%' }}>
           <Text variant="subheading" isTabular numberOfLines={1}>
             {value}
           </Text>
           <Text variant="small" color="muted" numberOfLines={1}>
-            {label}
+            {t(`readouts.${name}`)}
           </Text>
         </View>
       ))}

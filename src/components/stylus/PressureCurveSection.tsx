@@ -38,7 +38,9 @@ export function PressureCurveSection({
           selectedValue={curve}
           onSelect={(pressureCurve) => void updatePreferences({ pressureCurve })}
         />
-        <View className="min-h-36 grow overflow-hidden rounded-button bg-panel">
+        <View
+          className={`grow overflow-hidden rounded-button bg-panel ${isPlotTestSurface ? 'min-h-44' : 'min-h-32'}`}
+        >
           <PressureCurvePlot curve={curve} tester={tester} />
           {isPlotTestSurface && <PenTestSurface tester={tester} />}
         </View>

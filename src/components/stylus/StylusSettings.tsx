@@ -16,9 +16,11 @@ export function StylusSettings(): ReactElement {
   if (isStacked) {
     return (
       <ScrollView className="flex-1" contentContainerClassName="grow gap-4">
-        <PressureCurveSection tester={tester} />
-        <StylusTestCanvas tester={tester} className="min-h-80 grow" />
-        <DrawingSwitches />
+        <View className="flex-row gap-4">
+          <PressureCurveSection tester={tester} className="min-w-76 flex-1" />
+          <DrawingSwitches className="flex-1" />
+        </View>
+        <StylusTestCanvas tester={tester} className="min-h-72 grow" />
       </ScrollView>
     );
   }

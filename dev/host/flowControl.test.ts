@@ -124,3 +124,30 @@ test.each([[{ isKeyFrame: true }], [{ outcome: 'discarded' }]])(
     expect(policy.bitrateBps).toBe(MAX_BITRATE_BPS);
   },
 );
+
+describe('a discard', () => {
+  /** Returns a policy with a window of 7 that saw `discardedFrameId`, of two frames, discarded first. */
+  function discardOneOfTwoFrames(discardedFrameId) {
+    const policy = createPolicy();
+    deliverFrames(policy, 1, 87);
+    for (const frameId of [1, 2]) policy.recordSentFrame(frameId, 1, false);
+    policy.recordAck(discardedFrameId, 'discarded');
+    policy.recordAck(3 - discardedFrameId, 'discarded');
+    return policy;
+  }
+
+  test('in order leaves the window alone', () => {
+    expect(measureWindow(discardOneOfTwoFrames(1))).toBe(7);
+  });
+
+  test.each([
+    [9999, 6],
+    [10_000, 7],
+  ])('ahead of an earlier frame leaves, %i ms later, a window of %i', (waitMs, frameCount) => {
+    const policy = discardOneOfTwoFrames(2);
+
+    jest.advanceTimersByTime(waitMs);
+
+    expect(measureWindow(policy)).toBe(frameCount);
+  });
+});

@@ -7,6 +7,8 @@ const MIN_WINDOW_FRAME_COUNT = 2;
 const MAX_WINDOW_FRAME_COUNT = 8;
 /** The minimum acknowledgement time covers the current period and the previous one. */
 const MIN_ACK_PERIOD_MS = 5000;
+/** A window that was capped for a slow decoder regains one frame in this time. */
+const CAP_RECOVERY_MS = 10_000;
 
 const CUT_QUEUE_DELAY_MS = 25;
 const CUT_FACTOR = 0.8;
@@ -36,6 +38,8 @@ export class AdaptiveFlowControl implements FlowControl {
   private periodStartTimeMs = performance.now();
   private periodMinAckMs = Infinity;
   private previousMinAckMs = Infinity;
+  private windowCap = MAX_WINDOW_FRAME_COUNT;
+  private capTimeMs = -Infinity;
   private cutTimeMs = -Infinity;
   private raiseTimeMs = -Infinity;
 
@@ -44,13 +48,7 @@ export class AdaptiveFlowControl implements FlowControl {
   }
 
   get canSendFrame(): boolean {
-    const { minAckMs } = this;
-    const roundTripFrameCount =
-      minAckMs === Infinity ? 0 : Math.ceil((minAckMs * this.options.fps) / 1000);
-    return (
-      this.framesInFlight.size <
-      clampValue(roundTripFrameCount + 1, MIN_WINDOW_FRAME_COUNT, MAX_WINDOW_FRAME_COUNT)
-    );
+    return this.framesInFlight.size < this.windowFrameCount;
   }
 
   recordSentFrame(frameId: number, byteCount: number, isKeyFrame: boolean): void {
@@ -63,11 +61,31 @@ export class AdaptiveFlowControl implements FlowControl {
     this.framesInFlight.delete(frameId);
     const timeMs = performance.now();
     this.recordDelivery(timeMs, frame.byteCount);
-    // A key frame is slow because it is large, and a discarded frame skipped the decoder.
-    if (frame.isKeyFrame || outcome === 'discarded') return;
+    if (outcome === 'discarded') {
+      // An earlier frame is still inside the decoder, so the decoder is the bottleneck.
+      const [oldestFrameId = frameId] = this.framesInFlight.keys();
+      if (oldestFrameId < frameId) this.lowerWindowCap(timeMs);
+      return;
+    }
     const ackMs = timeMs - frame.sendTimeMs;
     this.recordAckTime(timeMs, ackMs);
-    this.adjustBitrate(timeMs, ackMs - this.minAckMs);
+    // A key frame is slow because it is large, which says nothing about the queue.
+    if (!frame.isKeyFrame) this.adjustBitrate(timeMs, ackMs - this.minAckMs);
+  }
+
+  private get windowFrameCount(): number {
+    const { minAckMs } = this;
+    const roundTripFrameCount =
+      minAckMs === Infinity ? 0 : Math.ceil((minAckMs * this.options.fps) / 1000);
+    const regainedFrameCount = Math.floor((performance.now() - this.capTimeMs) / CAP_RECOVERY_MS);
+    const cap = Math.min(MAX_WINDOW_FRAME_COUNT, this.windowCap + regainedFrameCount);
+    return clampValue(roundTripFrameCount + 1, MIN_WINDOW_FRAME_COUNT, cap);
+  }
+
+  private lowerWindowCap(timeMs: number): void {
+    if (timeMs - this.capTimeMs < CUT_INTERVAL_MS) return;
+    this.windowCap = Math.max(MIN_WINDOW_FRAME_COUNT, this.windowFrameCount - 1);
+    this.capTimeMs = timeMs;
   }
 
   private get minAckMs(): number {

@@ -10,7 +10,7 @@ import type { AuthenticatedTablet } from './responderHandshake';
 export type CloseCause = 'userDisconnected' | 'other';
 
 /** The current owner of a connection: the pairing prompt or a display. */
-export interface ConnectionOwner {
+interface ConnectionOwner {
   /** Returns false if `message` is illegal in the owner's state. */
   onMessage(message: Message): boolean;
   onStalled?(): void;

@@ -6,7 +6,7 @@ import type { RecordStream } from './recordStream';
 import { SilenceMonitor } from './silenceMonitor';
 import type { LinkFailure } from './types';
 
-export interface MessageHandler {
+interface MessageHandler {
   /** May throw a `LinkError` to end the connection. */
   onMessage(message: Message): void;
   onStalled(): void;

@@ -14,7 +14,7 @@ export interface NoiseSession {
   handshakeHash: Uint8Array;
 }
 
-export interface PeerMessage {
+interface PeerMessage {
   /** The peer's static key, which it has now proved to hold. */
   publicKey: Uint8Array;
   payload: Uint8Array;

@@ -5,7 +5,7 @@ import { encodeRecord, RecordParser } from './records';
 import type { LinkFailure } from './types';
 
 /** Any callback but `onFailure` may throw a `LinkError` to end the connection. */
-export interface RecordHandler {
+interface RecordHandler {
   /** Called for each chunk, before its records. */
   onBytes?(): void;
   onPreamble?(protocolVersion: number): void;

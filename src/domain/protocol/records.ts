@@ -24,7 +24,7 @@ export function encodeRecord(body: Uint8Array): Uint8Array {
   return record;
 }
 
-export interface RecordListener {
+interface RecordListener {
   onPreamble(protocolVersion: number): void;
   onRecord(body: Uint8Array): void;
 }

@@ -2,7 +2,7 @@ import { PING_INTERVAL_MS, SILENCE_TIMEOUT_MS, STALL_TIMEOUT_MS } from './consta
 
 const MAX_TIMER_LATENESS_MS = 250;
 
-export interface SilenceListener {
+interface SilenceListener {
   onStalled(): void;
   onRecovered(): void;
   /** The monitor has stopped. */

@@ -7,6 +7,9 @@ const OUTPUT_TIMEOUT_MS = 100;
 const MAX_DECODE_WAIT_MS = 140;
 /** The host's smallest window, so that a host that keeps to it never causes a discard. */
 const MIN_BACKLOG_FRAME_COUNT = 2;
+/** Even a slow decoder that is silent for this long is waiting for input. */
+const HOLDING_THRESHOLD_MS = 400;
+const SLOW_DECODE_TIME_MS = 50;
 const MAX_FRAME_COUNT = 32;
 const DECODE_TIME_SMOOTHING = 0.125;
 
@@ -40,14 +43,21 @@ export class DecodeQueue {
   /** Whether one more frame would be stale by the time it is decoded. */
   get isBackedUp(): boolean {
     if (this.frames.length >= MAX_FRAME_COUNT) return true;
+    if (this.blockedMs > HOLDING_THRESHOLD_MS) return false;
     const backlogCount = this.frames.length - this.heldFrameCount;
     const waitMs = (backlogCount + 1) * (this.meanDecodeTimeMs ?? 0);
     return backlogCount >= MIN_BACKLOG_FRAME_COUNT && waitMs > MAX_DECODE_WAIT_MS;
   }
 
+  /** Whether the decoder is still working through frames that it received earlier. */
+  get isDraining(): boolean {
+    return this.frames.length > 0 && this.isKnownSlow && this.blockedMs <= HOLDING_THRESHOLD_MS;
+  }
+
   addFrame({ frameId, captureTimeUs }: FrameReference): void {
     const timeMs = performance.now();
     if (this.frames.length === 0) this.progressTimeMs = timeMs;
+    if (this.blockedMs > HOLDING_THRESHOLD_MS) this.heldFrameCount = this.frames.length;
     if (!this.hasUnacknowledgedFrame()) this.waitStartTimeMs = timeMs;
     this.frames.push({ frameId, captureTimeUs, isAcknowledged: false });
     if (this.outputTimer === null) this.armOutputTimer(OUTPUT_TIMEOUT_MS);
@@ -76,6 +86,10 @@ export class DecodeQueue {
 
   stop(): void {
     if (this.outputTimer !== null) clearTimeout(this.outputTimer);
+  }
+
+  private get isKnownSlow(): boolean {
+    return (this.meanDecodeTimeMs ?? 0) > SLOW_DECODE_TIME_MS;
   }
 
   private hasUnacknowledgedFrame(): boolean {
@@ -111,7 +125,8 @@ export class DecodeQueue {
       this.armOutputTimer(remainingMs);
       return;
     }
-    this.heldFrameCount = this.frames.length;
+    // Unless the decoder is known to be slow, this silence means that it is waiting for input.
+    if (!this.isKnownSlow) this.heldFrameCount = this.frames.length;
     for (const frame of this.frames) this.settleFrame(frame, 'pending');
   }
 }

@@ -164,6 +164,29 @@ describe('a decoder that manages 30 fps of a 60 fps source', () => {
   });
 });
 
+test.each([34, 50, 90])(
+  'keeps a decoder that needs %i ms a frame busy for 80%% of the time',
+  async (decodeTimeMs) => {
+    const { decoder } = await connectPaired();
+    decoder.setDecodeTime(decodeTimeMs);
+
+    await advanceTimers(30_000);
+
+    expect(decoder.decodedFrames.length * decodeTimeMs).toBeGreaterThan(0.8 * 30_000);
+  },
+);
+
+test('does not mistake a decoder that needs 200 ms a frame for one that holds frames', async () => {
+  const { decoder } = await connectPaired();
+  decoder.setDecodeTime(200);
+  await advanceTimers(5000);
+
+  const agesMs = recordFrameAges(decoder);
+  await advanceTimers(30_000);
+
+  expect(Math.max(...agesMs)).toBeLessThanOrEqual(2 * 200);
+});
+
 test('hands a stuck decoder at most 32 frames of a host that ignores the window', async () => {
   const { host, decoder } = await startScriptedStream();
   const decodeFrame = jest.spyOn(decoder, 'decode').mockReturnValue(true);

@@ -60,7 +60,9 @@ export class DecoderFeed {
 
   private receiveFrame(frame: VideoFrame): void {
     const isDecodable = this.config !== null && (frame.isKeyFrame || !this.isAwaitingKeyFrame);
-    if (isDecodable && !this.queue.isBackedUp && this.decoder.decode(frame)) {
+    // After a skip, a slow decoder first works off its backlog, or the delay would stay.
+    const isBehind = this.queue.isBackedUp || (this.isAwaitingKeyFrame && this.queue.isDraining);
+    if (isDecodable && !isBehind && this.decoder.decode(frame)) {
       this.queue.addFrame(frame);
       this.isAwaitingKeyFrame = false;
       this.requester.cancelDeferredRequest();

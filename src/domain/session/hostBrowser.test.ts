@@ -36,6 +36,16 @@ test('does not notify while a host repeats the same reply for 60 s', async () =>
   expect(listener).not.toHaveBeenCalled();
 });
 
+test('lists 8 of 64 hosts at once, and the rest in one update 100 ms later', async () => {
+  const simulation = await startSimulation();
+  for (let index = 1; index < 64; index++) await addVisibleHost(simulation, `Mac ${index}`);
+  const app = await launchStores(simulation);
+  const hostCounts = [listHostNames(app).length];
+  app.stores.discoveredHosts.subscribe(({ hosts }) => hostCounts.push(hosts.length));
+  await advanceTimers(100);
+  expect(hostCounts).toEqual([8, 64]);
+});
+
 test('removes a host that stops answering', async () => {
   const app = await launchStores(await startSimulation());
   app.fakeHost.setRunning(false);

@@ -8,6 +8,10 @@ import type {
 import { createEmitter, type Subscribable } from '../events';
 import { createSubscriptions } from './subscriptions';
 
+/** About one screen of rows. Changes to a longer list are reported in batches. */
+const MAX_UNBATCHED_HOST_COUNT = 8;
+const BATCH_INTERVAL_MS = 100;
+
 interface HostBrowserState {
   /** In order of first appearance. Replaced only when more than `seenAt` changes. */
   hosts: DiscoveredHost[];
@@ -18,7 +22,7 @@ interface HostBrowserState {
 }
 
 interface HostBrowserEvents {
-  /** `state` was replaced. */
+  /** `state` was replaced. With a long list, this can follow up to `BATCH_INTERVAL_MS` later. */
   changed(): void;
   /** Emitted for every reply, after `state` includes it. `isNew`: the host was not listed before. */
   hostSeen(hostId: string, isNew: boolean): void;
@@ -46,10 +50,19 @@ export function createHostBrowser(discovery: HostDiscovery, network: LocalNetwor
   let state: HostBrowserState = { hosts: [], permissionStatus: null, interfaces: null };
   let isActive = false;
   let hasReportSinceStart = false;
+  let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function reportChange(): void {
+    clearTimeout(batchTimer);
+    batchTimer = undefined;
+    emitter.emit('changed');
+  }
+
+  /** Each reply is its own event and each `changed` renders every row, a quadratic cost. */
   function updateState(changes: Partial<HostBrowserState>): void {
     state = { ...state, ...changes };
-    emitter.emit('changed');
+    if (state.hosts.length <= MAX_UNBATCHED_HOST_COUNT) reportChange();
+    else batchTimer ??= setTimeout(reportChange, BATCH_INTERVAL_MS);
   }
 
   function findHost(hostId: string): DiscoveredHost | undefined {
@@ -120,6 +133,7 @@ export function createHostBrowser(discovery: HostDiscovery, network: LocalNetwor
     },
     dispose() {
       subscriptions.clear();
+      clearTimeout(batchTimer);
       setActive(false);
     },
   };

@@ -1,10 +1,9 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-
 import { AppRoot } from '@/AppRoot';
 import { createAndroidServices } from '@/services/androidServices';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
 import { FakeBilling } from '../fakeBilling';
 

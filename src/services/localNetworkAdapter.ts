@@ -1,8 +1,8 @@
 import type { DatagramSocket, LocalNetwork, NetworkInterfaceInfo } from '@/domain/discovery/types';
 import { createEmitter } from '@/domain/events';
 
-import { localNetworkModule } from '../../modules/local-network/localNetworkModule';
 import type { NetworkPermission } from './networkPermission';
+import { localNetworkModule } from '../../modules/local-network/localNetworkModule';
 
 let lastSocketId = 0;
 

@@ -6,9 +6,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
-import { localNetworkModule } from '../../modules/local-network/localNetworkModule';
 import { openSystemPage } from './systemPages';
 import type { SystemUi } from './types';
+import { localNetworkModule } from '../../modules/local-network/localNetworkModule';
 
 const KEEP_AWAKE_TAG = 'display';
 

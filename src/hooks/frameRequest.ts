@@ -1,4 +1,4 @@
-export interface FrameRequest {
+interface FrameRequest {
   /** Calls the callback before the next frame, once however often this is called. */
   schedule(): void;
   cancel(): void;

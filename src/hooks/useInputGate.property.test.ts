@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { advanceTimers } from '../../tests/support/launchStores';
 import { gestureArbitrary } from '../../tests/support/pointerArbitraries';

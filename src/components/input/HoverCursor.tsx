@@ -53,7 +53,7 @@ export function HoverCursor({ source, pictureRectDp }: Props): ReactElement {
           <View className="flex-1 rounded-full border-2 border-accent" />
         </View>
         <Animated.View style={dotStyle}>
-          <View className="h-2.5 w-2.5 rounded-full border border-scrim bg-primary" />
+          <View className="h-3 w-3 rounded-full border-2 border-primary bg-accent-fill" />
         </Animated.View>
       </Animated.View>
     </View>

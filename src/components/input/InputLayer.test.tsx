@@ -101,8 +101,8 @@ describe('the stroke preview', () => {
   });
 
   test.each([
-    [0, 2],
-    [100, 12],
+    [0, 4],
+    [100, 14],
   ])(
     'at a latency of %d ms, trails by about %d samples of 10 ms',
     async (latencyMs, segmentCount) => {

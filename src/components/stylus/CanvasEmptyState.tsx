@@ -9,7 +9,7 @@ export function CanvasEmptyState({ isPro }: { isPro: boolean }): ReactElement {
   const { t } = useTranslation('stylus');
   return (
     <View className="absolute inset-0 items-center justify-center gap-1 px-6">
-      <View className="mb-3 w-3/5 max-w-64 opacity-60">
+      <View className="mb-3 w-3/5 max-w-56 opacity-60">
         <Flourish />
       </View>
       <Text variant="subheading" className="text-center">

@@ -2,7 +2,7 @@ import { createEmitter } from '../events';
 import type { InputEvent } from './inputEvent';
 import { InputPipeline } from './inputPipeline';
 
-export interface InputConditions {
+interface InputConditions {
   isPro: boolean;
   isStreaming: boolean;
   /** The overlay's Input switch. */

@@ -10,7 +10,7 @@ const TAP_FINGER_COUNT = 3;
 const TAP_SLOP_MM = 5;
 
 /** `claimed`: the fingers may be making an overlay gesture, so the Mac must get nothing from them. */
-export type OverlayVerdict = 'none' | 'claimed' | 'recognized';
+type OverlayVerdict = 'none' | 'claimed' | 'recognized';
 
 /** Recognizes a finger that swipes inward from the view's left or right edge. */
 export class EdgeSwipeRecognizer {

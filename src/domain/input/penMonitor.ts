@@ -3,7 +3,7 @@ import { computeLean } from './tilt';
 
 const RATE_WINDOW_MS = 250;
 
-export interface PenReading {
+interface PenReading {
   state: 'away' | 'hovering' | 'touching' | 'erasing' | 'sideButton';
   /** 0–1, after the pressure curve. Null unless the pen is in contact. */
   pressure: number | null;

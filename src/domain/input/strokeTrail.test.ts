@@ -14,8 +14,8 @@ function drawStroke(fields = {}) {
 }
 
 test.each([
-  [10, 40],
-  [100, 130],
+  [10, 60],
+  [100, 150],
   [5000, 300],
 ])('at a latency of %d ms, covers the last %d ms', (latencyMs, durationMs) => {
   const [oldest] = drawStroke().advance(1000, latencyMs);
@@ -33,7 +33,7 @@ test('outlasts the lift until the picture has caught up', () => {
   const trail = drawStroke();
   trail.addEvents([createPenEvent('end')], 1000);
   expect(trail.advance(1100, 100)).not.toEqual([]);
-  expect(trail.advance(1130, 100)).toEqual([]);
+  expect(trail.advance(1150, 100)).toEqual([]);
 });
 
 test('disappears at once on a cancel', () => {

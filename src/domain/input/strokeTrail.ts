@@ -1,7 +1,10 @@
 import type { InputEvent } from './inputEvent';
 
-/** `latencyMs` starts at the Mac's capture. Delivering and drawing the input take about this long. */
-const INPUT_DELAY_MS = 30;
+/**
+ * What `latencyMs` leaves out: delivering the input, and waiting for the Mac's next capture and the
+ * tablet's next refresh. It errs high, since a gap in the line shows more than an overlap.
+ */
+const UNMEASURED_DELAY_MS = 50;
 
 /** A longer trail would hide what the Mac draws. */
 const MAX_TRAIL_DURATION_MS = 300;
@@ -34,7 +37,7 @@ export class StrokeTrail {
 
   /** Drops what the picture shows by now. Returns the rest, oldest first, evenly thinned out. */
   advance(nowMs: number, latencyMs: number): TrailPoint[] {
-    const durationMs = Math.min(latencyMs + INPUT_DELAY_MS, MAX_TRAIL_DURATION_MS);
+    const durationMs = Math.min(latencyMs + UNMEASURED_DELAY_MS, MAX_TRAIL_DURATION_MS);
     this.points = this.points.filter(({ sentAtMs }) => nowMs - sentAtMs < durationMs);
 
     const lastIndex = this.points.length - 1;

@@ -7,7 +7,6 @@ import type { ScreenState } from '../screenState';
 import { waitForText } from '../stateSteps';
 
 const STROKE_POINT_COUNT = 90;
-const PREVIEW_STROKE_DURATION_MS = 6000;
 
 /** Each shape maps 0–1 to a point in the unit square, with the pen's pressure there. */
 function traceLoops(progress: number) {
@@ -32,7 +31,9 @@ function traceWave(progress: number) {
 function repeatUntilClosed(page: Page, step: () => Promise<unknown>) {
   void (async () => {
     while (!page.isClosed()) await step();
-  })().catch(() => page.waitForEvent('close').catch(() => {}));
+  })().catch(() => {
+    // The step that is in flight when the page closes rejects.
+  });
 }
 
 async function openAsPro(page: Page) {
@@ -98,7 +99,7 @@ async function drawWithStrokePreview(page: Page) {
   const startMs = Date.now();
   function getSpiralPoint(): PenPoint {
     const elapsedMs = Date.now() - startMs;
-    const radiusDp = 60 + (220 * elapsedMs) / (elapsedMs + PREVIEW_STROKE_DURATION_MS / 2);
+    const radiusDp = 60 + (220 * elapsedMs) / (elapsedMs + 3000);
     const angleRad = elapsedMs / 300;
     const pressure = 0.3 + 0.1 * Math.sin(angleRad);
     return {

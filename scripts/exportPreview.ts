@@ -9,7 +9,8 @@ const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dist/preview');
 execFileSync(
   process.execPath,
   [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', PROJECT_ROOT],
-  { stdio: 'inherit' },
+  // Expo resolves the favicon in app.json against the working directory.
+  { cwd: REPOSITORY_ROOT, stdio: 'inherit' },
 );
 
 // Expo exports only to a directory inside the project root.

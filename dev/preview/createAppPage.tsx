@@ -30,8 +30,15 @@ function createPreviewHandle(): PreviewHandle {
     VideoSurface: createVideoSurface(videoDecoder),
     PointerCapture: createPointerCapture(mouseEmulation),
   });
+  const fakeHosts = [simulation.fakeHost];
   return {
     ...simulation,
+    fakeHosts,
+    addHost(hostName, attachment) {
+      const host = simulation.addHost(hostName, attachment);
+      fakeHosts.push(host);
+      return host;
+    },
     get desktop() {
       return frameSource?.scene.state ?? null;
     },

@@ -1,4 +1,5 @@
 import type { DesktopState } from '../desktop/desktopModel';
+import type { FakeHost } from '../host/types';
 import type { Simulation } from '../simulation';
 import type { MouseEmulation } from './pointer/pointerReading';
 
@@ -6,6 +7,8 @@ const HANDLE_READY_EVENT = 'sparepaneDevReady';
 
 /** What scripts and the control panel drive, as `window.sparepaneDev`. */
 export interface PreviewHandle extends Simulation {
+  /** `fakeHost`, then every Mac from `addHost`. */
+  readonly fakeHosts: readonly FakeHost[];
   /** The desktop of the newest virtual display. Null until one exists. */
   readonly desktop: DesktopState | null;
   /** Assign to its fields to make the mouse act as a finger or a pen. */

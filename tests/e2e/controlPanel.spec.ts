@@ -22,6 +22,16 @@ test('Approve starts the stream and lists the virtual display', async ({ page })
   await expect(panel.getByRole('list', { name: 'Virtual displays' })).toContainText('1280 × 800');
 });
 
+test('Approve answers for whichever Mac was tapped', async ({ page }) => {
+  const { tablet, panel } = await openPanel(page, 'first-run');
+  await page.evaluate(() => void window.sparepaneDev!.addHost('Second Mac'));
+  await tablet.getByRole('button', { name: /Second Mac/ }).click();
+
+  await panel.getByRole('button', { name: 'Approve' }).click();
+
+  await expect(tablet.getByTestId('video-viewport')).toBeVisible();
+});
+
 test('Decline reaches the tablet', async ({ page }) => {
   const { tablet, panel } = await openPanel(page, 'first-run');
   await tablet.getByRole('button', { name: /Studio MacBook Pro/ }).click();

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useReducer, useState } from 'react';
 
 import type { PreviewHandle } from '../previewHandle';
 import { ControlRow } from './ControlRow';
-import { describeMacControls } from './macControls';
+import { describeMacControls, findActiveHost } from './macControls';
 import { MacScreen } from './MacScreen';
 import { describeNetworkControls } from './networkControls';
 import { describeStoreControls } from './storeControls';
@@ -33,7 +33,8 @@ export function ControlPanel({ handle }: { handle: PreviewHandle }): ReactElemen
     return () => clearInterval(timer);
   }, []);
 
-  if (isCollapsed && handle.fakeHost.pairingCode === null) {
+  const host = findActiveHost(handle);
+  if (isCollapsed && host.pairingCode === null) {
     return (
       <button className="panel-tab" onClick={() => setIsCollapsed(false)}>
         Show controls
@@ -46,7 +47,7 @@ export function ControlPanel({ handle }: { handle: PreviewHandle }): ReactElemen
         <h2>Simulated Mac and store</h2>
         <button onClick={() => setIsCollapsed(true)}>Hide</button>
       </header>
-      <MacScreen host={handle.fakeHost} />
+      <MacScreen host={host} />
       <div className="control-groups">
         {GROUPS.map(({ title, describeControls, isOpen }) => (
           <details key={title} open={isOpen}>

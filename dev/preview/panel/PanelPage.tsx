@@ -2,7 +2,13 @@ import './panelPage.css';
 import './controls.css';
 
 import { colors, fontFamilies } from '@/theme/tokens';
-import { type CSSProperties, type ReactElement, useState, useSyncExternalStore } from 'react';
+import {
+  type CSSProperties,
+  type ReactElement,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
 import { type PreviewHandle, subscribeToHandle } from '../previewHandle';
 import type { PreviewOptions } from '../previewOptions';
@@ -27,6 +33,15 @@ function createPageUrl(parameterName: string, value: string): string {
 }
 
 function TabletButtons({ handle }: { handle: PreviewHandle | undefined }): ReactElement {
+  // The iframe receives keys only while it has the focus.
+  useEffect(() => {
+    function handleKeyUp({ key }: KeyboardEvent): void {
+      if (key === 'Escape') handle?.pressBack();
+    }
+    window.addEventListener('keyup', handleKeyUp);
+    return () => window.removeEventListener('keyup', handleKeyUp);
+  }, [handle]);
+
   const control = createActions({
     'Back (Esc)': () => handle?.pressBack(),
     'Three-finger tap': () => handle?.tapThreeFingers(),

@@ -23,7 +23,17 @@ function describeResolution(host: FakeHost): Control[] {
   ];
 }
 
-export function describeMacControls({ fakeHost: host }: PreviewHandle): Control[] {
+/** Returns the Mac that the panel stands for: one that is pairing, has a display, or the first. */
+export function findActiveHost({ fakeHost, fakeHosts }: PreviewHandle): FakeHost {
+  return (
+    fakeHosts.find((host) => host.pairingCode !== null) ??
+    fakeHosts.find((host) => host.virtualDisplays.length > 0) ??
+    fakeHost
+  );
+}
+
+export function describeMacControls(handle: PreviewHandle): Control[] {
+  const host = findActiveHost(handle);
   const { isRunning, isBusy, latencyMs, isDesktopStatic, status, protocolVersion } = host.settings;
   return [
     ...describeResolution(host),

@@ -8,6 +8,11 @@ const OUTCOME_LABELS = {
   pending: 'Stays pending',
 };
 
+const EURO_PRICES = {
+  yearly: { localizedPrice: '24,99 €', priceMicros: 24_990_000 },
+  monthly: { localizedPrice: '3,49 €', priceMicros: 3_490_000 },
+};
+
 export function describeStoreControls({ fakeBilling: billing }: PreviewHandle): Control[] {
   return [
     createToggle('Pro subscription', billing.subscription !== null, (isOn) =>
@@ -25,6 +30,9 @@ export function describeStoreControls({ fakeBilling: billing }: PreviewHandle): 
     ),
     createToggle('Store pages open', billing.canOpenPages, (isOn) => billing.setCanOpenPages(isOn)),
     createToggle('Hold back answers', billing.isPaused, (isOn) => billing.setPaused(isOn)),
-    createActions({ 'Add a purchase to restore': () => billing.addRestorableSubscription() }),
+    createActions({
+      'Add a purchase to restore': () => billing.addRestorableSubscription(),
+      'Use euro prices': () => billing.setPrices(EURO_PRICES),
+    }),
   ];
 }

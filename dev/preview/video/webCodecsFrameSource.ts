@@ -16,7 +16,7 @@ export class WebCodecsFrameSource implements FrameSource {
   private encoder: VideoEncoder | null = null;
   private config: StreamConfig | null = null;
   private bitrateBps = 0;
-  private accessUnit = new Uint8Array();
+  private accessUnit: Uint8Array | null = null;
 
   get hasChanged(): boolean {
     return this.scene.hasChanged;
@@ -32,10 +32,12 @@ export class WebCodecsFrameSource implements FrameSource {
     const encoder = this.prepareEncoder(request.bitrateBps);
     const timestamp = Math.round(performance.now() * 1000);
     const frame = new VideoFrame(this.scene.paint(), { timestamp, alpha: 'discard' });
+    this.accessUnit = null;
     encoder.encode(frame, { keyFrame: request.isKeyFrame });
     frame.close();
     await encoder.flush();
-    return this.accessUnit;
+    // A real-time encoder may drop a frame to keep its bitrate.
+    return this.accessUnit ?? this.encodeFrame(request);
   }
 
   applyInput(event: InputEvent): void {
@@ -43,10 +45,7 @@ export class WebCodecsFrameSource implements FrameSource {
   }
 
   close(): void {
-    const { encoder } = this;
-    this.encoder = null;
-    // Closing at once would reject a pending `encodeFrame`.
-    if (encoder?.state === 'configured') void encoder.flush().then(() => encoder.close());
+    if (this.encoder?.state === 'configured') this.encoder.close();
   }
 
   private prepareEncoder(bitrateBps: number): VideoEncoder {

@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { findLowContrastText } from './textContrast';
+
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 /** These concern the HTML document or a keyboard's scrolling, neither of which exists on Android. */
 const BROWSER_ONLY_RULES = ['document-title', 'html-has-lang', 'scrollable-region-focusable'];
@@ -12,14 +14,23 @@ const CONTROL_SELECTOR = [
 ].join(', ');
 
 async function findAxeViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  const { violations, incomplete } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(WCAG_TAGS)
     .disableRules(BROWSER_ONLY_RULES)
     .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ failureSummary, html }) => `${id}: ${failureSummary} in ${html}`),
-  );
+  const unmeasuredTextSelectors = (
+    incomplete.find(({ id }) => id === 'color-contrast')?.nodes ?? []
+  )
+    // `nonBmp` marks an icon glyph.
+    .filter(({ any }) => any[0].data?.messageKey !== 'nonBmp')
+    .map(({ target }) => String(target));
+  return [
+    ...violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ failureSummary, html }) => `${id}: ${failureSummary} in ${html}`),
+    ),
+    ...(await findLowContrastText(page, unmeasuredTextSelectors)),
+  ];
 }
 
 function findSmallTargets(page: Page) {

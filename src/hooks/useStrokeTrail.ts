@@ -3,12 +3,14 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { InputEventSource } from '@/domain/input/inputEvent';
 import { StrokeTrail, type TrailPoint } from '@/domain/input/strokeTrail';
+import { useServices } from '@/providers/ServicesProvider';
 import { useStores } from '@/providers/StoresProvider';
 
 import { createFrameRequest } from './frameRequest';
 
 /** Returns the trail's points, updated once per frame, and only while there is a trail. */
 export function useStrokeTrail(source: InputEventSource): SharedValue<TrailPoint[]> {
+  const { videoDecoder } = useServices();
   const { session } = useStores();
   const trailPoints = useSharedValue<TrailPoint[]>([]);
 
@@ -20,15 +22,18 @@ export function useStrokeTrail(source: InputEventSource): SharedValue<TrailPoint
       trailPoints.set(points);
       if (points.length > 0) frameRequest.schedule();
     });
-    const unsubscribe = source.on('events', (events) => {
-      trail.addEvents(events, performance.now());
-      if (!trail.isEmpty) frameRequest.schedule();
-    });
+    const subscriptions = [
+      source.on('events', (events) => {
+        trail.addEvents(events, performance.now());
+        if (!trail.isEmpty) frameRequest.schedule();
+      }),
+      videoDecoder.on('frameDecoded', () => trail.recordDecodedFrame(performance.now())),
+    ];
     return () => {
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       frameRequest.cancel();
     };
-  }, [source, session, trailPoints]);
+  }, [source, videoDecoder, session, trailPoints]);
 
   return trailPoints;
 }

@@ -35,9 +35,15 @@ function getCursorStyle() {
   return getAnimatedStyle(screen.getByTestId('hover-cursor', INCLUDING_DECORATIVE));
 }
 
-function countPreviewSegments() {
-  const segments = screen.queryAllByTestId('stroke-preview-segment', INCLUDING_DECORATIVE);
-  return segments.filter((segment) => getAnimatedStyle(segment).opacity === 1).length;
+function measurePreviewLengthDp() {
+  return screen
+    .queryAllByTestId('stroke-preview-segment', INCLUDING_DECORATIVE)
+    .map(getAnimatedStyle)
+    .filter(({ opacity }) => opacity === 1)
+    .reduce(
+      (lengthDp, { width, transform }) => lengthDp + width * Object.assign({}, ...transform).scaleX,
+      0,
+    );
 }
 
 /** Draws for 300 ms, one sample every 10 ms, and leaves the pen in contact. */
@@ -88,35 +94,32 @@ describe('the hover cursor', () => {
 });
 
 describe('the stroke preview', () => {
-  async function renderAtLatency(latencyMs) {
-    const { fakeHost } = await renderInputLayer({ localStrokePreview: true });
-    fakeHost.setLatency(latencyMs);
-    await advanceFrames(2000);
-  }
-
   test('is off by default', async () => {
     await renderInputLayer();
     await drawLine();
-    expect(countPreviewSegments()).toBe(0);
+    expect(measurePreviewLengthDp()).toBe(0);
   });
 
-  test.each([
-    [0, 4],
-    [100, 14],
-  ])(
-    'at a latency of %d ms, trails by about %d samples of 10 ms',
-    async (latencyMs, segmentCount) => {
-      await renderAtLatency(latencyMs);
-      await drawLine();
-      expect(Math.abs(countPreviewSegments() - segmentCount)).toBeLessThanOrEqual(1);
-    },
-  );
+  test('lengthens with the measured latency', async () => {
+    const { fakeHost } = await renderInputLayer({ localStrokePreview: true });
+    await drawLine();
+    const lowLatencyDp = measurePreviewLengthDp();
+
+    fakeHost.setLatency(100);
+    await advanceFrames(2000);
+    await drawLine();
+
+    // The pen moves 2 dp per millisecond.
+    expect(lowLatencyDp).toBeGreaterThan(0);
+    expect(lowLatencyDp).toBeLessThan(2 * 70);
+    expect(measurePreviewLengthDp()).toBeGreaterThan(2 * 100);
+  });
 
   test('disappears once the picture has caught up', async () => {
-    await renderAtLatency(100);
+    await renderInputLayer({ localStrokePreview: true });
     await drawLine();
     await advanceFrames(200);
-    expect(countPreviewSegments()).toBe(0);
+    expect(measurePreviewLengthDp()).toBe(0);
   });
 });
 

@@ -1,7 +1,7 @@
 import { StrokeTrail, TRAIL_SEGMENT_COUNT } from './strokeTrail';
 import { createPenEvent } from '../../../tests/support/pipelineHarness';
 
-/** Returns a trail after a stroke that moves from x = 0 to 1 in 1,000 ms, sampled every 2 ms. */
+/** Returns a trail at 1,000 ms: a stroke has moved from x = 0 to 1, and a frame was just decoded. */
 function drawStroke(fields = {}) {
   const trail = new StrokeTrail();
   for (let timeMs = 0; timeMs <= 1000; timeMs += 2) {
@@ -10,13 +10,14 @@ function drawStroke(fields = {}) {
       timeMs,
     );
   }
+  trail.recordDecodedFrame(1000);
   return trail;
 }
 
 test.each([
-  [10, 60],
-  [100, 150],
-  [5000, 300],
+  [10, 50],
+  [100, 140],
+  [5000, 400],
 ])('at a latency of %d ms, covers the last %d ms', (latencyMs, durationMs) => {
   const [oldest] = drawStroke().advance(1000, latencyMs);
   expect(1000 - oldest.sentAtMs).toBeLessThan(durationMs);
@@ -33,7 +34,18 @@ test('outlasts the lift until the picture has caught up', () => {
   const trail = drawStroke();
   trail.addEvents([createPenEvent('end')], 1000);
   expect(trail.advance(1100, 100)).not.toEqual([]);
-  expect(trail.advance(1150, 100)).toEqual([]);
+  trail.recordDecodedFrame(1140);
+  expect(trail.advance(1140, 100)).toEqual([]);
+});
+
+test('keeps its tail while the next frame is late', () => {
+  const trail = drawStroke();
+  const [oldest] = trail.advance(1000, 100);
+  expect(trail.advance(1120, 100)[0]).toBe(oldest);
+});
+
+test('disappears even if no frame comes', () => {
+  expect(drawStroke().advance(1290, 100)).toEqual([]);
 });
 
 test('disappears at once on a cancel', () => {

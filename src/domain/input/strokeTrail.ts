@@ -1,13 +1,13 @@
 import type { InputEvent } from './inputEvent';
 
-/**
- * What `latencyMs` leaves out: delivering the input, and waiting for the Mac's next capture and the
- * tablet's next refresh. It errs high, since a gap in the line shows more than an overlap.
- */
-const UNMEASURED_DELAY_MS = 50;
+/** `latencyMs` runs from the Mac's capture to decoding. Delivering and drawing the input add this. */
+const INPUT_DELAY_MS = 40;
+
+/** A longer wait for a frame means that the desktop is not changing, so no line is coming. */
+const MAX_FRAME_WAIT_MS = 150;
 
 /** A longer trail would hide what the Mac draws. */
-const MAX_TRAIL_DURATION_MS = 300;
+const MAX_TRAIL_DURATION_MS = 400;
 
 export const TRAIL_SEGMENT_COUNT = 24;
 
@@ -19,6 +19,7 @@ export interface TrailPoint extends Pick<InputEvent, 'x' | 'y' | 'pressure'> {
 /** The end of the current pen stroke that the Mac's picture cannot show yet. */
 export class StrokeTrail {
   private points: TrailPoint[] = [];
+  private lastFrameAtMs = -Infinity;
 
   get isEmpty(): boolean {
     return this.points.length === 0;
@@ -35,9 +36,15 @@ export class StrokeTrail {
     }
   }
 
+  /** A slow link skips frames, so the picture can be older than `latencyMs` alone implies. */
+  recordDecodedFrame(nowMs: number): void {
+    this.lastFrameAtMs = nowMs;
+  }
+
   /** Drops what the picture shows by now. Returns the rest, oldest first, evenly thinned out. */
   advance(nowMs: number, latencyMs: number): TrailPoint[] {
-    const durationMs = Math.min(latencyMs + UNMEASURED_DELAY_MS, MAX_TRAIL_DURATION_MS);
+    const frameWaitMs = Math.min(nowMs - this.lastFrameAtMs, MAX_FRAME_WAIT_MS);
+    const durationMs = Math.min(INPUT_DELAY_MS + latencyMs + frameWaitMs, MAX_TRAIL_DURATION_MS);
     this.points = this.points.filter(({ sentAtMs }) => nowMs - sentAtMs < durationMs);
 
     const lastIndex = this.points.length - 1;

@@ -10,7 +10,7 @@ import {
 } from '@/domain/billing/types';
 import { createEmitter } from '@/domain/events';
 
-export type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused' | 'pending';
+type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused' | 'pending';
 
 type Price = Pick<Plan, 'localizedPrice' | 'priceMicros'>;
 

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 
-import appConfig from '../../app.json';
 import { playBilling } from './playBilling';
+import appConfig from '../../app.json';
 
 const openURL = jest.spyOn(Linking, 'openURL');
 

@@ -20,7 +20,7 @@ export function PaymentSchedule({ plan, trialEndsAt }: Props): ReactElement {
   const { formatDate } = useDateFormat();
   const { productId, localizedPrice: price, trialEligible } = plan;
   return (
-    <Card className="flex-row gap-3 py-4">
+    <Card className="flex-row gap-3 py-4 pr-2">
       <View className="flex-1 flex-row items-center gap-4 pl-5">
         <Icon name="lock-open-outline" color="accent" />
         <TitledText

@@ -4,32 +4,37 @@ import { View } from 'react-native';
 
 import type { Plan } from '@/domain/billing/types';
 import { getYearlySavingPercent } from '@/domain/billing/yearlySaving';
+import type { PaneSize } from '@/hooks/usePaneSize';
 import type { ProScreenModel } from '@/hooks/useProScreen';
 
-import { Section } from '../ui/Section';
 import { PaymentSchedule } from './PaymentSchedule';
 import { PlanCard } from './PlanCard';
 import { PurchaseButton } from './PurchaseButton';
+import { Section } from '../ui/Section';
 
 interface Props {
   model: ProScreenModel;
   plans: Plan[];
   trialEndsAt: number;
-  hasSchedule: boolean;
+  size: PaneSize;
 }
 
-export function PlanPicker({ model, plans, trialEndsAt, hasSchedule }: Props): ReactElement {
+export function PlanPicker({ model, plans, trialEndsAt, size }: Props): ReactElement {
   const { t } = useTranslation('pro');
-  const { isPro, currentProductId, selectedProductId, feedback } = model;
+  const { status, isPro, currentProductId, selectedProductId, feedback } = model;
   const savingPercent = getYearlySavingPercent(plans);
   const selectedPlan = plans.find(({ productId }) => productId === selectedProductId);
-  // The disabled button of the current plan gives its room to a message.
-  const hasButton = selectedProductId !== currentProductId || feedback === null;
+  const hasSpareRoom = size !== 'small' && feedback === null;
+  const hasWideCards = size === 'extraLarge';
   const label = t(isPro ? 'plans.change' : 'plans.choose');
   return (
     <>
       <Section label={label} className="grow">
-        <View role="radiogroup" aria-label={label} className="grow flex-row gap-3">
+        <View
+          role="radiogroup"
+          aria-label={label}
+          className={`grow gap-3 ${hasWideCards ? 'flex-col' : 'flex-row'}`}
+        >
           {plans.map((plan) => (
             <PlanCard
               key={plan.productId}
@@ -37,16 +42,22 @@ export function PlanPicker({ model, plans, trialEndsAt, hasSchedule }: Props): R
               savingPercent={plan.productId === 'yearly' ? savingPercent : null}
               isCurrent={plan.productId === currentProductId}
               isSelected={plan === selectedPlan}
+              isWide={hasWideCards}
               onSelect={() => model.selectProduct(plan.productId)}
             />
           ))}
         </View>
       </Section>
-      {selectedPlan && hasSchedule && (
+      {selectedPlan && hasSpareRoom && status === 'free' && (
         <PaymentSchedule plan={selectedPlan} trialEndsAt={trialEndsAt} />
       )}
-      {selectedPlan && hasButton && (
-        <PurchaseButton plan={selectedPlan} currentProductId={currentProductId} requests={model} />
+      {selectedPlan && (
+        <PurchaseButton
+          plan={selectedPlan}
+          currentProductId={currentProductId}
+          requests={model}
+          hasSpareRoom={hasSpareRoom}
+        />
       )}
     </>
   );

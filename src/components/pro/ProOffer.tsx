@@ -14,10 +14,10 @@ export function ProOffer(): ReactElement {
   return (
     <View className={`gap-6 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       <View className={isStacked ? 'flex-none' : 'flex-[42]'}>
-        <FeaturePanel isUnlocked={model.isPro} isInSheet />
+        <FeaturePanel isUnlocked={model.isPro} size="small" isInSheet />
       </View>
       <View className={`gap-3 ${isStacked ? 'flex-none' : 'flex-[58]'}`}>
-        <SubscriptionPane model={model} isDense />
+        <SubscriptionPane model={model} size="small" />
       </View>
     </View>
   );

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLayout } from '@/hooks/useLayout';
+import { usePaneSize } from '@/hooks/usePaneSize';
 import { useProScreen } from '@/hooks/useProScreen';
 
+import { FeaturePanel } from './FeaturePanel';
+import { SubscriptionPane } from './SubscriptionPane';
 import { Badge } from '../ui/Badge';
 import { Screen } from '../ui/Screen';
 import { TwoPanes } from '../ui/TwoPanes';
-import { FeaturePanel } from './FeaturePanel';
-import { SubscriptionPane } from './SubscriptionPane';
 
 export function ProScreen(): ReactElement {
   const { t } = useTranslation('pro');
-  const { isShort } = useLayout();
+  const size = usePaneSize();
   const model = useProScreen();
   return (
     <Screen
@@ -21,8 +21,8 @@ export function ProScreen(): ReactElement {
         <Badge label={t(`badge.${model.status}`)} tone={model.isPro ? 'success' : 'neutral'} />
       }
     >
-      <TwoPanes hero={<FeaturePanel isUnlocked={model.isPro} />}>
-        <SubscriptionPane model={model} isDense={isShort} />
+      <TwoPanes hero={<FeaturePanel isUnlocked={model.isPro} size={size} />}>
+        <SubscriptionPane model={model} size={size} />
       </TwoPanes>
     </Screen>
   );

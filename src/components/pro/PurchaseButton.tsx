@@ -12,10 +12,17 @@ interface Props {
   plan: Plan;
   currentProductId: ProductId | null;
   requests: BillingRequests;
+  /** False omits the disabled button of the current plan. */
+  hasSpareRoom: boolean;
 }
 
 /** The main action for `plan`, with its renewal terms. */
-export function PurchaseButton({ plan, currentProductId, requests }: Props): ReactElement {
+export function PurchaseButton({
+  plan,
+  currentProductId,
+  requests,
+  hasSpareRoom,
+}: Props): ReactElement {
   const { t } = useTranslation('pro');
   const { productId, localizedPrice, trialEligible } = plan;
   const isCurrent = productId === currentProductId;
@@ -31,14 +38,16 @@ export function PurchaseButton({ plan, currentProductId, requests }: Props): Rea
 
   return (
     <View className="gap-2">
-      <Button
-        label={getLabel()}
-        variant={isCurrent ? 'secondary' : 'primary'}
-        isLarge
-        isBusy={isPurchasing}
-        isDisabled={isCurrent || requests.activeRequest === 'restore'}
-        onPress={() => requests.purchase(productId)}
-      />
+      {(!isCurrent || hasSpareRoom) && (
+        <Button
+          label={getLabel()}
+          variant={isCurrent ? 'secondary' : 'primary'}
+          isLarge
+          isBusy={isPurchasing}
+          isDisabled={isCurrent || requests.activeRequest === 'restore'}
+          onPress={() => requests.purchase(productId)}
+        />
+      )}
       <Text variant="caption" color="muted" className="text-center">
         {t(trialEligible ? 'terms.trial' : 'terms.paid', { price })}
       </Text>

@@ -25,7 +25,7 @@ function ActionTile({ icon, title, isBusy = false, onPress }: Action): ReactElem
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
-      className="flex-1 items-center gap-1 rounded-card border border-border bg-card px-1 py-3 active:opacity-70"
+      className="flex-1 items-center gap-1 rounded-card border border-border bg-card px-2 py-3 active:opacity-70"
     >
       <View className="h-6 justify-center">
         {isBusy ? <Spinner /> : <Icon name={icon} color="secondary" />}

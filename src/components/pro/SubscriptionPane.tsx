@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isDensePane, type PaneSize } from '@/hooks/usePaneSize';
 import type { ProScreenModel } from '@/hooks/useProScreen';
 
 import { FeedbackNotice } from './FeedbackNotice';
@@ -11,12 +12,11 @@ import { StoreActions } from './StoreActions';
 
 interface Props {
   model: ProScreenModel;
-  /** For a short window or a sheet. */
-  isDense: boolean;
+  size: PaneSize;
 }
 
 /** The status, the plans and the store's actions. The parent column spaces them. */
-export function SubscriptionPane({ model, isDense }: Props): ReactElement {
+export function SubscriptionPane({ model, size }: Props): ReactElement {
   const { status, catalog, feedback } = model;
   return (
     <>
@@ -30,11 +30,11 @@ export function SubscriptionPane({ model, isDense }: Props): ReactElement {
           model={model}
           plans={catalog.plans}
           trialEndsAt={catalog.trialEndsAt}
-          hasSchedule={!isDense && status === 'free' && feedback === null}
+          size={size}
         />
       )}
       {feedback && <FeedbackNotice feedback={feedback} onDismiss={model.dismissFeedback} />}
-      <StoreActions requests={model} isDense={isDense} />
+      <StoreActions requests={model} isDense={isDensePane(size)} />
     </>
   );
 }

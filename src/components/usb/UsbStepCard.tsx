@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { UsbStep } from '@/domain/usb/usbSteps';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLayout } from '@/hooks/useLayout';
 import type { SystemPage } from '@/services/types';
 
 import { Button } from '../ui/Button';
@@ -21,6 +20,7 @@ interface Props {
   stepCount: number;
   isCurrent: boolean;
   hasFailed: boolean;
+  isDense: boolean;
   onOpenPage(page: SystemPage): void;
 }
 
@@ -30,10 +30,10 @@ export function UsbStepCard({
   stepCount,
   isCurrent,
   hasFailed,
+  isDense,
   onOpenPage,
 }: Props): ReactElement {
   const { t } = useTranslation('usb');
-  const { isShort } = useLayout();
   const isSetting = id === 'developerMode' || id === 'debugging';
 
   function getDescription(): string {
@@ -62,7 +62,7 @@ export function UsbStepCard({
 
   return (
     <View
-      className={`grow justify-center gap-3 rounded-card border px-5 ${isShort ? 'py-2.5' : 'py-4'} ${colorClassName}`}
+      className={`grow justify-center gap-3 rounded-card border px-5 ${isDense ? 'py-2.5' : 'py-4'} ${colorClassName}`}
     >
       <View className="flex-row items-center gap-4">
         <View

@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLayout } from '@/hooks/useLayout';
+import { isDensePane, usePaneSize } from '@/hooks/usePaneSize';
 import { useUsbSteps } from '@/hooks/useUsbSteps';
 
+import { UsbCheckProgress } from './UsbCheckProgress';
+import { UsbHero } from './UsbHero';
+import { UsbStepCard } from './UsbStepCard';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { TwoPanes } from '../ui/TwoPanes';
-import { UsbCheckProgress } from './UsbCheckProgress';
-import { UsbHero } from './UsbHero';
-import { UsbStepCard } from './UsbStepCard';
 
 export function UsbSteps(): ReactElement {
   const { t } = useTranslation('usb');
-  const { isShort } = useLayout();
+  const isDense = isDensePane(usePaneSize());
   const model = useUsbSteps();
   const { steps, check, isLinkUp, currentStepId, hasCurrentStepFailed } = model;
   const unlinkedState = hasCurrentStepFailed ? 'timedOut' : 'idle';
@@ -41,10 +41,11 @@ export function UsbSteps(): ReactElement {
           stepCount={steps.length}
           isCurrent={step.id === currentStepId}
           hasFailed={step.id === currentStepId && hasCurrentStepFailed}
+          isDense={isDense}
           onOpenPage={model.openSystemPage}
         />
       ))}
-      {!isShort && (
+      {!isDense && (
         <View className="flex-row items-center gap-4 px-5 py-3">
           <View className="w-9 items-center">
             <Icon name="shield-checkmark-outline" color="muted" />

@@ -1,5 +1,5 @@
-import type { UsbStatus } from '../device/types';
 import { findBlockingStep, getUsbSteps } from './usbSteps';
+import type { UsbStatus } from '../device/types';
 
 const NOTHING_DONE: UsbStatus = {
   apiLevel: 36,

@@ -94,6 +94,17 @@ describe('expiry', () => {
     await jest.advanceTimersByTimeAsync(2_000);
     expect(getHosts()).toMatchObject([{ addresses: ['192.168.1.11'] }]);
   });
+
+  test('an address still expires after the wall clock is set back', async () => {
+    const { advertise, getHosts, startDiscovery } = createDiscoveryHarness();
+    const silence = advertise(createRecords());
+    advertise(createRecords({ addresses: ['192.168.1.11'] }));
+    await startDiscovery();
+    silence();
+    jest.setSystemTime(Date.now() - 3_600_000);
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(getHosts()).toMatchObject([{ addresses: ['192.168.1.11'] }]);
+  });
 });
 
 describe('limits', () => {

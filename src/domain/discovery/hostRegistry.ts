@@ -4,6 +4,7 @@ import type { DiscoveredHost, HostDiscoveryEvents } from './types';
 
 interface HostEntry {
   port: number;
+  /** On the monotonic clock: the wall clock can be corrected at any time. */
   seenAtByAddress: Map<string, number>;
   expiryTimer: ReturnType<typeof setTimeout>;
 }
@@ -35,11 +36,12 @@ export function createHostRegistry(
 
       // A host has one port, so addresses that were advertised with another port are obsolete.
       const seenAtByAddress = new Map(previous?.port === port ? previous.seenAtByAddress : []);
-      const seenAt = Date.now();
-      service.addresses.forEach((address) => seenAtByAddress.set(address, seenAt));
-      pruneAddresses(seenAtByAddress, seenAt);
+      const now = performance.now();
+      service.addresses.forEach((address) => seenAtByAddress.set(address, now));
+      pruneAddresses(seenAtByAddress, now);
 
-      const host: DiscoveredHost = { ...service, addresses: [...seenAtByAddress.keys()], seenAt };
+      const addresses = [...seenAtByAddress.keys()];
+      const host: DiscoveredHost = { ...service, addresses, seenAt: Date.now() };
       const expiryTimer = setTimeout(() => {
         entries.delete(fingerprint);
         listeners.lost(host);

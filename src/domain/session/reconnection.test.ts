@@ -110,6 +110,27 @@ test('finds a Mac that returns on a new address after the last scheduled dial', 
   expect(app.getSession().state).toBe('streaming');
 });
 
+test('finds a Mac that restarts on another port of the same address', async () => {
+  const app = await launchStreaming();
+  app.fakeHost.setRunning(false);
+  app.fakeLan.detachHost(app.fakeHost);
+  await advanceTimers(3000);
+  app.fakeLan.attachHost(app.fakeHost, { address: '192.168.1.10', port: 4000 });
+  app.fakeHost.setRunning(true);
+  await advanceTimers(2000);
+  expect(app.getSession().state).toBe('streaming');
+});
+
+test('dials a Mac that discovery sees after the wall clock is set back', async () => {
+  const app = await launchStreaming();
+  app.fakeHost.setRunning(false);
+  await advanceTimers(8000);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  app.fakeHost.setRunning(true);
+  await advanceTimers(2000);
+  expect(app.getSession().state).toBe('streaming');
+});
+
 test('records the new transport of a Mac that returns on the hotspot', async () => {
   const app = await launchStreaming();
   app.fakeLan.setSegmentUp('wifi', false);

@@ -39,7 +39,7 @@ export function startReconnection(
   const triggers = createSubscriptions();
   /** Oldest first. */
   const pendingDials = new Map<HostDial, Subscriptions>();
-  let lastDial = { endpointsKey: JSON.stringify(listEndpoints()), startedAt: Date.now() };
+  let lastDial = { endpointsKey: JSON.stringify(listEndpoints()), timeMs: performance.now() };
 
   function listEndpoints(): Endpoint[] {
     const discovered = isUsb ? undefined : browser.findHost(hostId);
@@ -98,7 +98,7 @@ export function startReconnection(
     const [oldestDial] = pendingDials.keys();
     if (oldestDial && pendingDials.size >= MAX_PENDING_DIAL_COUNT) closeDial(oldestDial);
     const endpoints = listEndpoints();
-    lastDial = { endpointsKey: JSON.stringify(endpoints), startedAt: Date.now() };
+    lastDial = { endpointsKey: JSON.stringify(endpoints), timeMs: performance.now() };
     const dial = options.createDial(endpoints);
     pendingDials.set(dial, watchDial(dial));
   }
@@ -107,7 +107,7 @@ export function startReconnection(
     if (seenHostId !== hostId) return;
     const isDuplicate =
       JSON.stringify(listEndpoints()) === lastDial.endpointsKey &&
-      Date.now() - lastDial.startedAt < DUPLICATE_DIAL_WINDOW_MS;
+      performance.now() - lastDial.timeMs < DUPLICATE_DIAL_WINDOW_MS;
     if (!isDuplicate) startDial();
   }
 

@@ -6,14 +6,14 @@ const HOST_OFFSET_US = 86_400_000_000;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-function exchangePing(estimator, uplinkMs, downlinkMs) {
+function exchangePing(estimator, uplinkMs, downlinkMs, offsetUs = HOST_OFFSET_US) {
   const pingTimeUs = getTimeUs();
   jest.advanceTimersByTime(uplinkMs + downlinkMs);
-  estimator.recordPong({ pingTimeUs, timeUs: pingTimeUs + uplinkMs * 1000 + HOST_OFFSET_US });
+  estimator.recordPong({ pingTimeUs, timeUs: pingTimeUs + uplinkMs * 1000 + offsetUs });
 }
 
-function decodeFrame(estimator, ageMs) {
-  estimator.recordDecodedFrame(getTimeUs() + HOST_OFFSET_US - ageMs * 1000);
+function decodeFrame(estimator, ageMs, offsetUs = HOST_OFFSET_US) {
+  estimator.recordDecodedFrame(getTimeUs() + offsetUs - ageMs * 1000);
 }
 
 test('is 0 before the first pong', () => {
@@ -41,6 +41,18 @@ test('takes the clock offset from the fastest ping, not from one that queued beh
   decodeFrame(estimator, 210);
 
   expect(estimator.latencyMs).toBe(210);
+});
+
+test("follows the host's clock at the first pong after it stopped during sleep", () => {
+  const estimator = new LatencyEstimator();
+  exchangePing(estimator, 2, 2);
+  jest.advanceTimersByTime(5000);
+  const offsetUs = HOST_OFFSET_US - 5_000_000;
+
+  exchangePing(estimator, 5, 5, offsetUs);
+  decodeFrame(estimator, 30, offsetUs);
+
+  expect(estimator.latencyMs).toBe(30);
 });
 
 test('is the latest round trip once the last frame is over 1 s old', () => {

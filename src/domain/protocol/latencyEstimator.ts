@@ -16,8 +16,14 @@ interface FrameSample {
   decodeTimeUs: number;
 }
 
+/** Each offset is within half its round trip of the true one, unless a clock stopped in between. */
+function isSameClockOffset(first: PingSample, second: PingSample): boolean {
+  const maxErrorUs = (first.roundTripUs + second.roundTripUs) / 2;
+  return Math.abs(first.clockOffsetUs - second.clockOffsetUs) <= maxErrorUs;
+}
+
 export class LatencyEstimator {
-  private readonly pings: PingSample[] = [];
+  private pings: PingSample[] = [];
   private readonly frames: FrameSample[] = [];
 
   /** The median frame age over the last second, else the latest round trip, else 0. */
@@ -39,8 +45,10 @@ export class LatencyEstimator {
   recordPong({ pingTimeUs, timeUs }: ControlBody<'pong'>): void {
     const roundTripUs = getTimeUs() - pingTimeUs;
     if (roundTripUs < 0) return;
-    this.pings.push({ roundTripUs, clockOffsetUs: timeUs - (pingTimeUs + roundTripUs / 2) });
-    if (this.pings.length > RECENT_PING_COUNT) this.pings.shift();
+    const sample = { roundTripUs, clockOffsetUs: timeUs - (pingTimeUs + roundTripUs / 2) };
+    // A Mac's clock stops while it sleeps, and a link outlasts a short sleep.
+    const validPings = this.pings.filter((ping) => isSameClockOffset(ping, sample));
+    this.pings = [...validPings, sample].slice(-RECENT_PING_COUNT);
   }
 
   recordDecodedFrame(captureTimeUs: number): void {

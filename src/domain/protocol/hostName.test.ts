@@ -15,6 +15,14 @@ test('removes bidirectional overrides and isolates', () => {
   expect(sanitizeHostName('Mac\u202egpj\u2066.exe')).toBe('Macgpj.exe');
 });
 
+test('removes invisible characters, which would hide a clash with a paired name', () => {
+  expect(sanitizeHostName('Stu\u00addio\u200b Mac\u2060')).toBe('Studio Mac');
+});
+
+test('gives the same result for a composed and a decomposed accent', () => {
+  expect(sanitizeHostName('Cafe\u0301')).toBe(sanitizeHostName('Caf\u00e9'));
+});
+
 test('cuts a long name between code points', () => {
   expect(sanitizeHostName('🎨'.repeat(100))).toBe('🎨'.repeat(64));
 });

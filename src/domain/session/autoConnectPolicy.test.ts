@@ -83,12 +83,32 @@ test('auto-connects when a lost Mac is found again', async () => {
   expect(app.getSession().state).toBe('streaming');
 });
 
-test('keeps the error while a lost Mac answers discovery but no dial', async () => {
-  const app = await launchStreaming();
-  app.fakeLan.detachHost(app.fakeHost);
-  app.fakeLan.attachHost(app.fakeHost, { isReachable: false });
-  await advanceTimers(120_000);
-  expect(app.getSession()).toMatchObject({ state: 'failed', errorCode: 'connectionLost' });
+describe('when a lost Mac answered discovery but no dial for 15 s', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchStreaming();
+    app.fakeLan.detachHost(app.fakeHost);
+    app.fakeLan.attachHost(app.fakeHost, { isReachable: false });
+    await advanceTimers(15_000);
+  });
+
+  test('keeps the error for 10 s', async () => {
+    await advanceTimers(9900);
+    expect(app.getSession()).toMatchObject({ state: 'failed', errorCode: 'connectionLost' });
+  });
+
+  test('auto-connects if the Mac has become reachable', async () => {
+    app.fakeLan.attachHost(app.fakeHost);
+    await advanceTimers(14_000);
+    expect(app.getSession().state).toBe('streaming');
+  });
+
+  test('stops after one round of retries if the Mac stays unreachable', async () => {
+    const dialTimesMs = recordDialTimes(app);
+    await advanceTimers(300_000);
+    expect(dialTimesMs).toHaveLength(5);
+  });
 });
 
 describe('with a second paired Mac', () => {

@@ -1,4 +1,5 @@
 import { isTransientError } from './hostDial';
+import type { ConnectionStage } from './sessionConnection';
 import type { FailedSession } from './types';
 import type { PairedHost } from '../storage/pairedHost';
 
@@ -7,11 +8,20 @@ const TRIGGERS = ['hostReturned', 'networkChanged', 'appOpened'] as const;
 
 type Trigger = (typeof TRIGGERS)[number];
 
+/** A host whose stream was lost, and that never left the list, counts as returned after this. */
+const LOST_STREAM_RETRY_DELAY_MS = 10_000;
+
+interface Suppression {
+  until: Trigger;
+  /** From this monotonic time, any reply of the host is a `hostReturned` trigger. */
+  returnTimeMs: number;
+}
+
 /** Decides which host, if any, may be connected without a tap. */
 interface AutoConnectPolicy {
   suppressHost(hostId: string, until: Trigger): void;
   /** Suppresses the failed host, and holds back the others so that they cannot replace its error. */
-  recordFailure(failure: FailedSession, wasPairing: boolean): void;
+  recordFailure(failure: FailedSession, stage: ConnectionStage): void;
   recordErrorShown(): void;
   recordErrorCleared(): void;
   recordHostSeen(hostId: string, isNew: boolean): void;
@@ -20,9 +30,9 @@ interface AutoConnectPolicy {
   selectHost(pairedHosts: readonly PairedHost[]): string | null;
 }
 
-function getRetryTrigger({ errorCode, transport }: FailedSession, wasPairing: boolean): Trigger {
+function getRetryTrigger({ errorCode, transport }: FailedSession, stage: ConnectionStage): Trigger {
   // Each further pairing attempt would give an interceptor one more guess at matching codes.
-  if (wasPairing) return 'appOpened';
+  if (stage === 'pairing') return 'appOpened';
   if (errorCode === 'hostEnded') return 'networkChanged';
   if (!isTransientError(errorCode)) return 'appOpened';
   // Discovery is off during a USB session, so the host would appear to return at once.
@@ -30,13 +40,13 @@ function getRetryTrigger({ errorCode, transport }: FailedSession, wasPairing: bo
 }
 
 export function createAutoConnectPolicy(): AutoConnectPolicy {
-  const suppressions = new Map<string, Trigger>();
+  const suppressions = new Map<string, Suppression>();
   /** A host that last replied before the latest trigger may be on a network that is gone. */
   const seenHostIds = new Set<string>();
   let pendingError: { hostId: string; isShown: boolean } | null = null;
 
   function liftSuppression(hostId: string, trigger: Trigger): void {
-    const until = suppressions.get(hostId);
+    const until = suppressions.get(hostId)?.until;
     if (until && TRIGGERS.indexOf(until) <= TRIGGERS.indexOf(trigger)) suppressions.delete(hostId);
   }
 
@@ -46,9 +56,13 @@ export function createAutoConnectPolicy(): AutoConnectPolicy {
   }
 
   return {
-    suppressHost: (hostId, until) => suppressions.set(hostId, until),
-    recordFailure(failure, wasPairing) {
-      suppressions.set(failure.hostId, getRetryTrigger(failure, wasPairing));
+    suppressHost: (hostId, until) => suppressions.set(hostId, { until, returnTimeMs: Infinity }),
+    recordFailure(failure, stage) {
+      suppressions.set(failure.hostId, {
+        until: getRetryTrigger(failure, stage),
+        returnTimeMs:
+          stage === 'streaming' ? performance.now() + LOST_STREAM_RETRY_DELAY_MS : Infinity,
+      });
       pendingError = { hostId: failure.hostId, isShown: false };
     },
     recordErrorShown() {
@@ -59,7 +73,8 @@ export function createAutoConnectPolicy(): AutoConnectPolicy {
     },
     recordHostSeen(hostId, isNew) {
       seenHostIds.add(hostId);
-      if (isNew) liftSuppression(hostId, 'hostReturned');
+      const returnTimeMs = suppressions.get(hostId)?.returnTimeMs ?? Infinity;
+      if (isNew || performance.now() >= returnTimeMs) liftSuppression(hostId, 'hostReturned');
     },
     recordTrigger(trigger) {
       seenHostIds.clear();

@@ -82,6 +82,16 @@ test.each([
   await expectNoRetry(app, errorCode);
 });
 
+test('does not start another pairing at a network change after Cancel', async () => {
+  const app = await launchPaired();
+  app.fakeHost.forgetTablets();
+  await advanceTimers(2000);
+  app.controller.disconnect();
+  await app.changeNetwork();
+  await advanceTimers(30_000);
+  expect(app.fakeHost.connectionCount).toBe(1);
+});
+
 test('does not start another pairing when a fold interrupted the last one', async () => {
   const app = await launchPaired();
   app.fakeHost.forgetTablets();

@@ -15,6 +15,9 @@ const UNIDENTIFIED_USB_HOST: SessionHost = { hostId: '', hostName: '', transport
 
 type PendingSession = Extract<Session, { state: 'connecting' | 'awaitingApproval' }>;
 
+/** `pairing` lasts from the host's commitment until its approval. */
+export type ConnectionStage = 'dialing' | 'pairing' | 'streaming';
+
 interface ConnectionListener {
   /** The result of `getSession`, or `statistics`, may have changed. */
   onChanged(): void;
@@ -30,8 +33,7 @@ export interface SessionConnection {
   /** Null until the host has accepted the tablet. */
   readonly stream: StreamSession | null;
   readonly statistics: StreamStatistics | null;
-  /** True from the host's pairing commitment until its approval. */
-  readonly isPairing: boolean;
+  readonly stage: ConnectionStage;
   /** Null while a USB probe has no answer. */
   getSession(): PendingSession | ReturnType<StreamSession['getSession']> | null;
   connect(host: DiscoveredHost, retryDelaysMs: readonly number[]): void;
@@ -50,7 +52,7 @@ export function createSessionConnection(
   let pendingSession: PendingSession | null = null;
   let stream: StreamSession | null = null;
   let statistics: StreamStatistics | null = null;
-  let isPairing = false;
+  let stage: ConnectionStage = 'dialing';
   let resolveProbe: ((hasAnswered: boolean) => void) | null = null;
 
   function showPending(session: PendingSession): void {
@@ -79,7 +81,7 @@ export function createSessionConnection(
   }
 
   function enterApproval(host: SessionHost, dial: HostDial): void {
-    isPairing = true;
+    stage = 'pairing';
     stream = null;
     statistics = null;
     phase = startApproval(dial, {
@@ -97,14 +99,14 @@ export function createSessionConnection(
   function enterStream(accepted: AcceptedLink): void {
     const host = describeHost(browser, accepted.host);
     // The stream does not wait for the write, and continues if it fails.
-    void (isPairing
+    void (stage === 'pairing'
       ? pairedHosts.savePairing(
           accepted.host,
           host.transport,
           context.getPreferences().autoConnectDefault,
         )
       : pairedHosts.recordConnection(accepted.host, host.transport));
-    isPairing = false;
+    stage = 'streaming';
     stream = startStreamSession(context, accepted, {
       onChanged: listener.onChanged,
       onInputInterrupted: listener.onInputInterrupted,
@@ -155,8 +157,8 @@ export function createSessionConnection(
     get statistics() {
       return statistics;
     },
-    get isPairing() {
-      return isPairing;
+    get stage() {
+      return stage;
     },
     getSession: () => stream?.getSession() ?? pendingSession,
     connect,

@@ -45,7 +45,7 @@ export function createSessionController(
   let outcome: Outcome | null = null;
 
   function isAutoConnecting(): boolean {
-    return isAutomatic && connection !== null && !connection.stream && !connection.isPairing;
+    return isAutomatic && connection?.stage === 'dialing';
   }
 
   function getSession(): Session {
@@ -89,14 +89,14 @@ export function createSessionController(
         ? (clashingHostId ?? pairedHosts.findHost(host.hostId)?.id ?? null)
         : null;
     outcome = { state: 'failed', errorCode, conflictingHostId, ...host };
-    policy.recordFailure(outcome, connection?.isPairing ?? false);
+    policy.recordFailure(outcome, connection?.stage ?? 'dialing');
     connection = null;
     reconcileState();
   }
 
   function closeConnection(reason: CloseReason): void {
     const hostId = connection?.getSession()?.hostId;
-    if (hostId && connection?.isPairing) policy.suppressHost(hostId, 'appOpened');
+    if (hostId && connection?.stage === 'pairing') policy.suppressHost(hostId, 'appOpened');
     connection?.close(reason);
     connection = null;
   }
@@ -149,8 +149,9 @@ export function createSessionController(
     const session = connection?.getSession();
     const hostId = session?.hostId ?? countdownTimer.countdown?.hostId;
     const hadStream = Boolean(connection?.stream);
-    closeConnection('userDisconnected');
     if (hostId) policy.suppressHost(hostId, 'networkChanged');
+    // Closing a pairing replaces that suppression with a longer one.
+    closeConnection('userDisconnected');
     if (session && hadStream) {
       const { hostName, transport } = session;
       outcome = { state: 'ended', hostId: session.hostId, hostName, transport };

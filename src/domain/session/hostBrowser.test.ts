@@ -89,6 +89,15 @@ test('starts discovery when the user grants the permission', async () => {
   expect(listHostNames(app)).toEqual(['Studio MacBook Pro']);
 });
 
+test('starts discovery when the grant arrives while the prompt still covers the app', async () => {
+  const app = await launchWithPermission('undetermined', 'granted');
+  app.fakeDevice.setForeground(false);
+  await getBrowserState(app).requestPermission();
+  app.fakeDevice.setForeground(true);
+  await advanceTimers(0);
+  expect(listHostNames(app)).toEqual(['Studio MacBook Pro']);
+});
+
 test('reports a refusal at the prompt', async () => {
   const app = await launchWithPermission('undetermined', 'denied');
   await getBrowserState(app).requestPermission();

@@ -53,6 +53,16 @@ test("reports the Mac's missing permissions", async () => {
   });
 });
 
+test('shows the picture once the Mac is granted Screen Recording mid-session', async () => {
+  const app = await launchPaired();
+  app.fakeHost.setHostStatus({ isCapturePermitted: false });
+  await app.tapHost();
+  await advanceTimers(60_000);
+  app.fakeHost.setHostStatus({ isCapturePermitted: true });
+  await advanceTimers(100);
+  expect(app.getSession()).toMatchObject({ state: 'streaming', hasPicture: true });
+});
+
 test("removes the Mac's display and frees the decoder on Disconnect", async () => {
   const app = await launchStreaming();
   app.controller.disconnect();

@@ -3,14 +3,17 @@ import { useWindowDimensions } from 'react-native';
 const COMPACT_WIDTH_DP = 900;
 const STACKED_WIDTH_DP = 820;
 const SHORT_HEIGHT_DP = 720;
+const TALL_HEIGHT_DP = 1000;
 
-export interface Layout {
+interface Layout {
   /** Below 900 dp: page padding is 24 dp instead of 56 dp. */
   isCompact: boolean;
   /** Below 820 dp: two panes stack into one. */
   isStacked: boolean;
   /** Below 720 dp of height: illustrations and vertical padding shrink. */
   isShort: boolean;
+  /** From 1000 dp of height: stacked panes both fit at full size. */
+  isTall: boolean;
 }
 
 export function useLayout(): Layout {
@@ -19,5 +22,6 @@ export function useLayout(): Layout {
     isCompact: width < COMPACT_WIDTH_DP,
     isStacked: width < STACKED_WIDTH_DP,
     isShort: height < SHORT_HEIGHT_DP,
+    isTall: height >= TALL_HEIGHT_DP,
   };
 }

@@ -63,7 +63,7 @@ async function launchApp(simulation: TestSimulation, options: RenderOptions) {
 
 /** Starts the whole app under fake timers, on a 1280 × 800 dp tablet with a simulated Mac. */
 export async function renderApp(options: RenderOptions = {}) {
-  jest.useFakeTimers({ now: new Date('2027-03-10T12:00:00Z') });
+  jest.useFakeTimers({ now: new Date('2027-03-10T12:00:00') });
   const simulation = createTestSimulation();
   await options.scenario?.(simulation);
   await launchApp(simulation, options);

@@ -22,6 +22,7 @@ export function DevicesScreen(): ReactElement {
       <Screen title={t('title')}>
         <ScrollView contentContainerClassName="grow">
           <HeroPanel
+            isFullPage
             illustration={<DevicesIllustration variant="searching" />}
             title={t('empty.title')}
             message={t('empty.message')}

@@ -19,7 +19,7 @@ export function DrawingSwitches({ className }: Props): ReactElement {
   const { preferences, updatePreferences } = useStylusOptions();
   return (
     <OptionSection label={t('switches.title')} className={className}>
-      <RowGroup>
+      <RowGroup className="grow">
         {SWITCH_NAMES.map((name) => (
           <SwitchRow
             key={name}

@@ -23,8 +23,8 @@ export function TwoPanes({ hero, hasAlert = false, children }: Props): ReactElem
   if (isStacked) {
     return (
       <ScrollView ref={scrollView} className="flex-1" contentContainerClassName="grow gap-6">
-        <View className="grow">{hero}</View>
-        <View className="gap-3">{children}</View>
+        {hero}
+        <View className="grow-[3] gap-3">{children}</View>
       </ScrollView>
     );
   }

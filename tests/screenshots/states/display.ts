@@ -63,6 +63,15 @@ export const displayStates: ScreenState[] = [
     },
   },
   {
+    name: 'display-pro-sheet',
+    scenario: 'paired',
+    async prepare(page) {
+      await openOverlay(page);
+      await page.getByRole('switch', { name: 'Input, needs Pro' }).click();
+      await waitForText(page, 'Start free trial');
+    },
+  },
+  {
     name: 'display-pro-hint',
     scenario: 'paired',
     async prepare(page) {

@@ -5,15 +5,17 @@ import type { FlowControl, FlowControlOptions } from './types';
 const MIN_BITRATE_BPS = 2_000_000;
 const MIN_WINDOW_FRAME_COUNT = 2;
 const MAX_WINDOW_FRAME_COUNT = 8;
+/** The window has one spare frame for each multiple of this frame rate. */
+const FPS_PER_SPARE_FRAME = 60;
 /** The minimum acknowledgement time covers the current period and the previous one. */
 const MIN_ACK_PERIOD_MS = 5000;
 /** A window that was capped for a slow decoder regains one frame in this time. */
 const CAP_RECOVERY_MS = 10_000;
 
-const CUT_QUEUE_DELAY_MS = 25;
+const LATE_QUEUE_DELAY_MS = 20;
 const CUT_FACTOR = 0.8;
 const CUT_INTERVAL_MS = 250;
-const DELIVERY_WINDOW_MS = 100;
+const MIN_LATE_RUN_MS = 30;
 
 const RAISE_QUEUE_DELAY_MS = 15;
 const RAISE_FACTOR = 1.05;
@@ -26,6 +28,12 @@ interface SentFrame {
   isKeyFrame: boolean;
 }
 
+/** Consecutive late acknowledgements. `byteCount` leaves out the first, which starts the clock. */
+interface LateRun {
+  startTimeMs: number;
+  byteCount: number;
+}
+
 function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
@@ -34,7 +42,7 @@ function clampValue(value: number, min: number, max: number): number {
 export class AdaptiveFlowControl implements FlowControl {
   bitrateBps: number;
   private readonly framesInFlight = new Map<number, SentFrame>();
-  private readonly deliveries: { timeMs: number; byteCount: number }[] = [];
+  private lateRun: LateRun | null = null;
   private periodStartTimeMs = performance.now();
   private periodMinAckMs = Infinity;
   private previousMinAckMs = Infinity;
@@ -60,7 +68,7 @@ export class AdaptiveFlowControl implements FlowControl {
     if (!frame) return;
     this.framesInFlight.delete(frameId);
     const timeMs = performance.now();
-    this.recordDelivery(timeMs, frame.byteCount);
+    if (this.lateRun) this.lateRun.byteCount += frame.byteCount;
     if (outcome === 'discarded') {
       // An earlier frame is still inside the decoder, so the decoder is the bottleneck.
       const [oldestFrameId = frameId] = this.framesInFlight.keys();
@@ -75,11 +83,12 @@ export class AdaptiveFlowControl implements FlowControl {
 
   private get windowFrameCount(): number {
     const { minAckMs } = this;
-    const roundTripFrameCount =
-      minAckMs === Infinity ? 0 : Math.ceil((minAckMs * this.options.fps) / 1000);
+    if (minAckMs === Infinity) return MIN_WINDOW_FRAME_COUNT;
+    const roundTripFrameCount = Math.ceil((minAckMs * this.options.fps) / 1000);
+    const spareFrameCount = Math.ceil(this.options.fps / FPS_PER_SPARE_FRAME);
     const regainedFrameCount = Math.floor((performance.now() - this.capTimeMs) / CAP_RECOVERY_MS);
     const cap = Math.min(MAX_WINDOW_FRAME_COUNT, this.windowCap + regainedFrameCount);
-    return clampValue(roundTripFrameCount + 1, MIN_WINDOW_FRAME_COUNT, cap);
+    return clampValue(roundTripFrameCount + spareFrameCount, MIN_WINDOW_FRAME_COUNT, cap);
   }
 
   private lowerWindowCap(timeMs: number): void {
@@ -101,34 +110,32 @@ export class AdaptiveFlowControl implements FlowControl {
     this.periodMinAckMs = Math.min(this.periodMinAckMs, ackMs);
   }
 
-  /** Keeps the deliveries of the window, and the one before them that marks its start. */
-  private recordDelivery(timeMs: number, byteCount: number): void {
-    this.deliveries.push({ timeMs, byteCount });
-    while (this.deliveries[1] && timeMs - this.deliveries[1].timeMs >= DELIVERY_WINDOW_MS) {
-      this.deliveries.shift();
-    }
-  }
-
-  private getDeliveredRateBps(timeMs: number): number {
-    const [start, ...deliveries] = this.deliveries;
-    if (!start || start.timeMs === timeMs) return this.bitrateBps;
-    const byteCount = deliveries.reduce((sum, delivery) => sum + delivery.byteCount, 0);
-    return (byteCount * 8 * 1000) / (timeMs - start.timeMs);
-  }
-
   private adjustBitrate(timeMs: number, queueDelayMs: number): void {
-    const sinceCutMs = timeMs - this.cutTimeMs;
-    if (queueDelayMs > CUT_QUEUE_DELAY_MS && sinceCutMs >= CUT_INTERVAL_MS) {
-      this.cutTimeMs = timeMs;
-      const cutBitrateBps = CUT_FACTOR * this.getDeliveredRateBps(timeMs);
-      this.bitrateBps = clampValue(cutBitrateBps, MIN_BITRATE_BPS, this.bitrateBps);
-    } else if (
+    if (queueDelayMs > LATE_QUEUE_DELAY_MS) return this.recordLateAck(timeMs);
+    this.lateRun = null;
+    if (
       queueDelayMs < RAISE_QUEUE_DELAY_MS &&
-      sinceCutMs >= RAISE_HOLD_MS &&
+      timeMs - this.cutTimeMs >= RAISE_HOLD_MS &&
       timeMs - this.raiseTimeMs >= RAISE_INTERVAL_MS
     ) {
       this.raiseTimeMs = timeMs;
       this.bitrateBps = Math.min(this.bitrateBps * RAISE_FACTOR, this.options.maxBitrateBps);
     }
+  }
+
+  /**
+   * Late frames leave a queue back to back, so their rate is the link's capacity. After a short
+   * Wi-Fi stall that rate is high, and the bitrate stays.
+   */
+  private recordLateAck(timeMs: number): void {
+    const { startTimeMs, byteCount } = (this.lateRun ??= { startTimeMs: timeMs, byteCount: 0 });
+    const runMs = timeMs - startTimeMs;
+    if (runMs < MIN_LATE_RUN_MS || timeMs - this.cutTimeMs < CUT_INTERVAL_MS) return;
+    this.lateRun = { startTimeMs: timeMs, byteCount: 0 };
+    const deliveredRateBps = (byteCount * 8 * 1000) / runMs;
+    const cutBitrateBps = Math.max(MIN_BITRATE_BPS, CUT_FACTOR * deliveredRateBps);
+    if (cutBitrateBps >= this.bitrateBps) return;
+    this.cutTimeMs = timeMs;
+    this.bitrateBps = cutBitrateBps;
   }
 }

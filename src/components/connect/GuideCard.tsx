@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
+
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -21,10 +23,11 @@ interface Props {
 
 export function GuideCard({ guide, icon, tone, children }: Props): ReactElement {
   const { t } = useTranslation('connect');
+  const { isShort } = useLayout();
   const steps = t(`${guide}.steps`, { returnObjects: true });
   return (
-    <Card className="grow p-6">
-      <View className="flex-row items-center gap-4 pb-4">
+    <Card className={`grow ${isShort ? 'px-5 py-4' : 'p-6'}`}>
+      <View className="flex-row items-center gap-4 pb-3">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1 gap-0.5">
           <Text variant="subheading">{t(`${guide}.title`)}</Text>
@@ -34,10 +37,7 @@ export function GuideCard({ guide, icon, tone, children }: Props): ReactElement 
         </View>
       </View>
       {steps.map(({ title, description }, index) => (
-        <View
-          key={title}
-          className="grow flex-row items-center gap-4 border-t border-border py-2.5"
-        >
+        <View key={title} className="grow flex-row items-center gap-4 border-t border-border py-2">
           <View className="w-12 items-center">
             <StepNumber number={index + 1} />
           </View>

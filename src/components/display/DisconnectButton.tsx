@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../ui/Button';
 
-export function DisconnectButton({ onPress }: { onPress(): void }): ReactElement {
+interface Props {
+  onPress(): void;
+  /** Layout classes only. */
+  className?: string;
+}
+
+export function DisconnectButton(props: Props): ReactElement {
   const { t } = useTranslation('display');
-  return <Button label={t('disconnect')} icon="power" variant="destructive" onPress={onPress} />;
+  return <Button label={t('disconnect')} icon="power" variant="destructive" {...props} />;
 }

@@ -50,8 +50,8 @@ export function DisplayOverlay({
         className="absolute inset-0"
       />
       <Entrance offsetYDp={24} style={{ width: '100%', maxWidth: 1120 }}>
-        <View className="flex-row flex-wrap items-center justify-end gap-x-6 gap-y-4 rounded-panel border border-border bg-floating px-5 py-4">
-          <View className="grow basis-116 flex-row items-center gap-4">
+        <View className="flex-row flex-wrap items-center gap-x-6 gap-y-4 rounded-panel border border-border bg-floating px-5 py-4">
+          <View className="grow-[100] basis-116 flex-row items-center gap-4">
             <IconTile icon={TRANSPORT_ICONS[transport]} />
             <View className="flex-1">
               <Text variant="action" numberOfLines={1} className="text-left">
@@ -65,14 +65,19 @@ export function DisplayOverlay({
             </View>
             <StreamFigures />
           </View>
-          <View className="grow flex-row items-center justify-end gap-3">
+          <View className="grow flex-row items-center gap-3">
             <InputSwitch
               isOn={isInputSwitchOn}
               onChange={onInputSwitchChange}
               onLockedPress={onOpenPro}
             />
-            <Button label={t('overlay.stylus')} icon="brush-outline" onPress={onOpenStylus} />
-            <DisconnectButton onPress={onDisconnect} />
+            <Button
+              label={t('overlay.stylus')}
+              icon="brush-outline"
+              onPress={onOpenStylus}
+              className="grow"
+            />
+            <DisconnectButton onPress={onDisconnect} className="grow" />
           </View>
         </View>
       </Entrance>

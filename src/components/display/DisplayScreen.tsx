@@ -80,7 +80,7 @@ export function DisplayScreen(): ReactElement {
         onDismissProPrompt={dismissProPrompt}
       />
       {panel === 'stylus' && (
-        <Sheet title={t('stylusSheetTitle')} onClose={closePanel}>
+        <Sheet title={t('stylusSheetTitle')} maxWidthDp={880} onClose={closePanel}>
           <StylusOptions />
         </Sheet>
       )}

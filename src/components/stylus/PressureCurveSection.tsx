@@ -39,7 +39,7 @@ export function PressureCurveSection({
           onSelect={(pressureCurve) => void updatePreferences({ pressureCurve })}
         />
         <View
-          className={`grow overflow-hidden rounded-button bg-panel ${isPlotTestSurface ? 'min-h-44' : 'min-h-32'}`}
+          className={`grow overflow-hidden rounded-button bg-panel ${isPlotTestSurface ? 'min-h-44' : 'min-h-22'}`}
         >
           <PressureCurvePlot curve={curve} tester={tester} />
           {isPlotTestSurface && <PenTestSurface tester={tester} />}

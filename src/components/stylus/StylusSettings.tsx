@@ -20,14 +20,14 @@ export function StylusSettings(): ReactElement {
           <PressureCurveSection tester={tester} className="min-w-76 flex-1" />
           <DrawingSwitches className="flex-1" />
         </View>
-        <StylusTestCanvas tester={tester} className="min-h-72 grow" />
+        <StylusTestCanvas tester={tester} className="min-h-60 grow" />
       </ScrollView>
     );
   }
   return (
     <View className={`flex-1 flex-row ${isShort ? 'gap-4' : 'gap-6'}`}>
       <View className="min-w-76 flex-[49]">
-        <ScrollView contentContainerClassName="grow gap-4">
+        <ScrollView persistentScrollbar contentContainerClassName="grow gap-4">
           <PressureCurveSection tester={tester} className="grow" />
           <DrawingSwitches />
         </ScrollView>

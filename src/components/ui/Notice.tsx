@@ -44,12 +44,10 @@ export function Notice({
   useAnnouncement(title);
   const hasActions = Children.toArray(children).length > 0;
   return (
-    <View
-      className={`flex-row items-start gap-4 rounded-card border bg-card p-4 ${BORDER_CLASS_NAMES[tone]}`}
-    >
-      <IconTile icon={icon} tone={tone} />
-      <View className="flex-1 gap-3">
-        <View className="min-h-12 justify-center gap-0.5">
+    <View className={`gap-3 rounded-card border bg-card p-4 ${BORDER_CLASS_NAMES[tone]}`}>
+      <View className="flex-row items-start gap-4">
+        <IconTile icon={icon} tone={tone} />
+        <View className="min-h-12 flex-1 justify-center gap-0.5">
           <Text variant="action">{title}</Text>
           {message !== undefined && (
             <Text variant="caption" color="secondary">
@@ -57,17 +55,17 @@ export function Notice({
             </Text>
           )}
         </View>
-        {hasActions && <View className="flex-row flex-wrap gap-3">{children}</View>}
+        {inlineAction}
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            accessibilityLabel={t('actions.dismiss')}
+            onPress={onDismiss}
+            isPlain
+          />
+        )}
       </View>
-      {inlineAction}
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          accessibilityLabel={t('actions.dismiss')}
-          onPress={onDismiss}
-          isPlain
-        />
-      )}
+      {hasActions && <View className="flex-row flex-wrap gap-3 pl-16">{children}</View>}
     </View>
   );
 }

@@ -14,7 +14,7 @@ interface Props {
 
 /** Two panes that scroll separately, or one scrolling column when the window is narrow. */
 export function TwoPanes({ hero, hasAlert = false, children }: Props): ReactElement {
-  const { isStacked, isCompact } = useLayout();
+  const { isStacked, isShort } = useLayout();
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
     if (hasAlert) scrollView.current?.scrollTo({ y: 0 });
@@ -29,8 +29,8 @@ export function TwoPanes({ hero, hasAlert = false, children }: Props): ReactElem
     );
   }
   return (
-    <View className={`flex-1 flex-row ${isCompact ? 'gap-6' : 'gap-8'}`}>
-      <View className="flex-[44]">
+    <View className={`flex-1 flex-row ${isShort ? 'gap-6' : 'gap-8'}`}>
+      <View className={isShort ? 'flex-[36]' : 'flex-[44]'}>
         <ScrollView contentContainerClassName="grow">{hero}</ScrollView>
       </View>
       <View className="flex-[54]">

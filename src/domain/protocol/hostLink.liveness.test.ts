@@ -121,6 +121,18 @@ describe('latency', () => {
     expect(link.latency).toBeCloseTo(160);
   });
 
+  test('leaves out frames that were discarded', async () => {
+    const host = createTestHost();
+    host.setLatency(40);
+    host.setDesktopStatic(true);
+    const { link } = await connectPaired(host);
+    await advanceTimers(2000);
+
+    link.acknowledgeFrame({ frameId: 0, captureTimeUs: 0 }, 'discarded');
+
+    expect(link.latency).toBe(40);
+  });
+
   test('is the round-trip time on a static desktop', async () => {
     const { host, link } = await connectPaired();
     host.setLatency(80);

@@ -5,6 +5,7 @@ import {
   createPenEvent,
   createTestHost,
 } from '../../../tests/support/protocolFixtures';
+import { connectScripted } from '../../../tests/support/scriptedHost';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -106,4 +107,23 @@ test('sends no input before the session is accepted', async () => {
 
   expect(connection.result?.status).toBe('accepted');
   expect(connection.host.receivedInputEvents).toEqual([]);
+});
+
+test('sends another nonce in each pairing', async () => {
+  const nonces = [];
+  for (const { host } of [await connectScripted(), await connectScripted()]) {
+    await host.sendCommitment(new Uint8Array(32));
+    nonces.push(host.getMessages('pairingNonce')[0].body.nonce);
+  }
+
+  expect(nonces[0]).not.toBe(nonces[1]);
+});
+
+test('fails with unreachable if the host reveals no nonce for 5 s', async () => {
+  const connection = await connectScripted();
+  await connection.host.sendCommitment(new Uint8Array(32));
+
+  await advanceTimers(5000);
+
+  expect(connection.failure?.code).toBe('unreachable');
 });

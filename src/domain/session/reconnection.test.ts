@@ -47,6 +47,15 @@ test('fails 15 s after the last byte', async () => {
   expect(app.getSession()).toMatchObject({ state: 'failed', errorCode: 'connectionLost' });
 });
 
+test('counts the 15 s of a closed link from its last byte', async () => {
+  const app = await launchStreaming();
+  app.fakeHost.setDesktopStatic(true);
+  await advanceTimers(400);
+  app.fakeHost.setRunning(false);
+  await advanceTimers(0);
+  expect(app.getSession()).toMatchObject({ state: 'reconnecting', expiresAt: Date.now() + 14_600 });
+});
+
 test('dials at once, then after 1, 2 and 4 s', async () => {
   const app = await launchStreaming();
   const dialTimesMs = recordDialTimes(app);

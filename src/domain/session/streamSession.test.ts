@@ -1,4 +1,5 @@
 import { advanceTimers, launchPaired, launchStreaming } from '../../../tests/support/launchStores';
+import { encodeRecord } from '../protocol/records';
 
 const PEN_BEGIN = {
   type: 'pen',
@@ -69,6 +70,31 @@ test("removes the Mac's display and frees the decoder on Disconnect", async () =
   await advanceTimers(0);
   expect(app.fakeHost.virtualDisplays).toEqual([]);
   expect(app.fakeDecoder.config).toBeNull();
+});
+
+test('fails without reconnecting on a record that does not authenticate', async () => {
+  const app = await launchPaired();
+  const acceptConnection = jest.spyOn(app.fakeHost, 'acceptConnection');
+  await app.tapHost();
+  const [hostStream] = acceptConnection.mock.calls[0];
+  hostStream.write(encodeRecord(new Uint8Array(32)));
+  await advanceTimers(30_000);
+  expect(app.getSession()).toMatchObject({ state: 'failed', errorCode: 'protocolViolation' });
+  expect(acceptConnection).toHaveBeenCalledTimes(1);
+});
+
+test('closes a stalled link once its replacement has sent hello', async () => {
+  const app = await launchPaired();
+  const createHostLink = jest.spyOn(app.services, 'createHostLink');
+  await app.tapHost();
+  const closeStalledLink = jest.spyOn(createHostLink.mock.results[0].value, 'close');
+  app.fakeLan.detachHost(app.fakeHost);
+  app.fakeLan.attachHost(app.fakeHost);
+  app.fakeHost.setLatency(100);
+  await advanceTimers(2099);
+  expect(closeStalledLink).not.toHaveBeenCalled();
+  await advanceTimers(1);
+  expect(closeStalledLink).toHaveBeenCalled();
 });
 
 test('fails without reconnecting when the Mac ends the session', async () => {

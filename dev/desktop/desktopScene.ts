@@ -12,7 +12,7 @@ import { createSketchPainter } from './paintSketch';
 const TICK_INTERVAL_MS = 1000 / 30;
 
 /** The simulated Mac's desktop. */
-export interface DesktopScene<Canvas> {
+interface DesktopScene<Canvas> {
   readonly state: DesktopState;
   /** False while `paint` would repeat its last picture. */
   readonly hasChanged: boolean;

@@ -1,6 +1,5 @@
-import { Dimensions } from 'react-native';
-
 import { typeScale } from '@/theme/tokens';
+import { Dimensions } from 'react-native';
 
 const MAX_TEXT_SIZE_PX = 120;
 const SCALED_PROPERTIES = ['font-size', 'line-height'];

@@ -31,7 +31,7 @@ export const DEFAULT_MOUSE_EMULATION: MouseEmulation = {
   isSideButtonHeld: false,
 };
 
-export type DomPointerEvent = Pick<
+type DomPointerEvent = Pick<
   PointerEvent,
   | 'pointerType'
   | 'pointerId'

@@ -37,7 +37,7 @@ export function createAndroidServices(): Services {
     createHostLink: createHostLinkFactory(crypto, createTcpDialer(network)),
     billing: playBilling,
     device: createDeviceStatus(),
-    systemUi: createSystemUi(),
+    systemUi: createSystemUi(apiLevel),
     videoDecoder: createVideoDecoder(),
     VideoSurface: VideoSurfaceView,
     PointerCapture,

@@ -6,6 +6,9 @@ import { colors, fontFamilies, typeScale } from '@/theme/tokens';
 
 import { Text } from './Text';
 
+/** The accent at 40% opacity. Android paints it as given, and text on the solid accent is too faint. */
+const SELECTION_COLOR = `${colors['accent-fill']}66`;
+
 interface Props {
   label: string;
   value: string;
@@ -43,7 +46,9 @@ export function TextField({
         disableFullscreenUI
         returnKeyType="done"
         submitBehavior="submit"
-        selectionColor={colors['accent-fill']}
+        selectionColor={SELECTION_COLOR}
+        cursorColor={colors['accent-fill']}
+        selectionHandleColor={colors['accent-fill']}
         className={`min-h-13 rounded-button border-2 bg-panel px-4 ${error === null ? 'border-accent-fill' : 'border-error'}`}
         style={styles.input}
       />

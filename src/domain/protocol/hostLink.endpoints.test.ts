@@ -1,3 +1,5 @@
+import { createHostLinkFactory } from './hostLink';
+import { nodeCrypto } from '../../../dev/nodeCrypto';
 import {
   advanceTimers,
   connectLink,
@@ -117,6 +119,17 @@ test('resolves to cancelled and leaves no timer when closed while dialing', asyn
 
   expect(connection.failure.code).toBe('cancelled');
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('closes a stream that connects just as the link is closed', async () => {
+  const stream = { close: jest.fn() };
+  const link = createHostLinkFactory(nodeCrypto, async () => stream)(createTabletProfile());
+
+  void link.connect({ endpoints: [TEST_ENDPOINT] });
+  link.close();
+  await advanceTimers();
+
+  expect(stream.close).toHaveBeenCalledTimes(1);
 });
 
 test('refuses a second connect', async () => {

@@ -28,6 +28,14 @@ describe.each([
     expect(dialTimesMs).toEqual([]);
   });
 
+  test('sends no discovery query', async () => {
+    const app = await launchStreaming();
+    const openSocket = jest.spyOn(app.fakeLan.network, 'openDatagramSocket');
+    setSuspended(app, true);
+    await advanceTimers(10_000);
+    expect(openSocket).not.toHaveBeenCalled();
+  });
+
   test('frees the decoder', async () => {
     const app = await launchStreaming();
     setSuspended(app, true);

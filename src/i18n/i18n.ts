@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import { createInstance, type i18n as I18n } from 'i18next';
 
 import common from './locales/en/common.json';
 import connect from './locales/en/connect.json';
@@ -18,13 +18,21 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
-
-void i18n.init({
-  lng: 'en',
-  resources: { en: english },
-  defaultNS: 'common',
-  initAsync: false,
-  // React Native renders text, not markup, so host names need no escaping.
-  interpolation: { escapeValue: false },
-});
+/** Text is English on every device. `{{value, number}}` follows the locale from `getLocale`. */
+export function createI18n(getLocale: () => string): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: 'en',
+    resources: { en: english },
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders text, not markup, so host names need no escaping.
+    interpolation: { escapeValue: false },
+  });
+  let numberFormat: Intl.NumberFormat | undefined;
+  i18n.services.formatter?.add('number', (value: number) => {
+    numberFormat ??= new Intl.NumberFormat(getLocale());
+    return numberFormat.format(value);
+  });
+  return i18n;
+}

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { useStartup } from '@/hooks/useStartup';
-import { i18n } from '@/i18n/i18n';
+import { createI18n } from '@/i18n/i18n';
 import { ServicesProvider } from '@/providers/ServicesProvider';
 import { StoresProvider } from '@/providers/StoresProvider';
 import type { Services } from '@/services/types';
@@ -17,6 +17,7 @@ interface Props {
 /** Provides services, stores and translations, and renders `children` once they have loaded. */
 export function AppShell({ services, children }: Props): ReactElement {
   const { startup, retryStartup } = useStartup(services);
+  const i18n = useMemo(() => createI18n(() => services.getLocale()), [services]);
   return (
     <I18nextProvider i18n={i18n}>
       <ServicesProvider value={services}>

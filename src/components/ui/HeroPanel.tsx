@@ -48,7 +48,7 @@ export function HeroPanel({
     <View className={`${PANEL_CLASS_NAME} justify-center ${isShort ? 'gap-5 p-6' : 'gap-8 p-10'}`}>
       <View className={`w-full ${isShort ? 'max-w-76' : 'max-w-120'}`}>{illustration}</View>
       <View className="max-w-96 gap-2">
-        <Text role="heading" variant="heading" className="text-center">
+        <Text role="heading" variant={isShort ? 'subheading' : 'heading'} className="text-center">
           {title}
         </Text>
         <Text color="secondary" className="text-center">

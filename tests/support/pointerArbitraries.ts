@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { MotionAction, MotionToolType } from '@/domain/input/rawPointerSample';
 
-const { finger, stylus, eraser, mouse } = MotionToolType;
+const { unknown, finger, stylus, eraser, mouse } = MotionToolType;
 const { down, pointerDown, move, up, pointerUp, hoverMove, hoverExit, scroll } = MotionAction;
 
 /** Uniform between `min` and `max`, and now and then a value that no digitizer should report. */
@@ -55,7 +55,7 @@ const twoFingerArbitrary = fc.tuple(
 const malformedArbitrary = fc.array(
   fc
     .tuple(
-      fc.constantFrom(finger, stylus, eraser, mouse),
+      fc.constantFrom(unknown, finger, stylus, eraser, mouse),
       fc.constantFrom(...Object.values(MotionAction)),
       fc.nat(2),
     )

@@ -66,7 +66,11 @@ export class InputPipeline {
       const action = getSampleAction(sample);
       if (action === undefined) continue;
       const { toolType, timeMs } = sample;
-      if (toolType === MotionToolType.stylus || toolType === MotionToolType.eraser) {
+      if (action === 'cancel' && toolType === MotionToolType.unknown) {
+        // A parent view's own `ACTION_CANCEL` does not identify the pointers that it ends.
+        this.palmFilter.release();
+        this.release();
+      } else if (toolType === MotionToolType.stylus || toolType === MotionToolType.eraser) {
         this.palmFilter.handlePenSample(sample, action);
         this.pen.handleSample(sample, action);
       } else if (toolType === MotionToolType.mouse) {
@@ -92,6 +96,7 @@ export class InputPipeline {
     this.pen.release();
     this.mouse.release();
     this.fingers.cancelGesture();
+    this.palmFilter.clearPenContact();
     this.flush();
   }
 

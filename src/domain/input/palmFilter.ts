@@ -21,7 +21,8 @@ interface PalmFilterListener {
 export class PalmFilter {
   /** The latest sample of each accepted contact, by pointer ID. */
   private readonly fingers = new Map<number, RawPointerSample>();
-  /** The sample time until which the pen counts as near. Infinite while it is in contact. */
+  private isPenInContact = false;
+  /** The sample time until which a pen that is not in contact counts as near. */
   private penNearUntilMs = -Infinity;
 
   constructor(
@@ -30,8 +31,9 @@ export class PalmFilter {
   ) {}
 
   handlePenSample({ timeMs }: RawPointerSample, action: SampleAction): void {
-    if (action === 'move' || action === 'down') this.penNearUntilMs = Infinity;
-    else this.penNearUntilMs = timeMs + (action === 'hover' ? HOVER_TIMEOUT_MS : PEN_COOLDOWN_MS);
+    this.isPenInContact = action === 'down' || action === 'move';
+    const isPenInRange = this.isPenInContact || action === 'hover';
+    this.penNearUntilMs = timeMs + (isPenInRange ? HOVER_TIMEOUT_MS : PEN_COOLDOWN_MS);
 
     if (this.fingers.size > 0 && this.context.settings.palmRejection) {
       this.release();
@@ -51,6 +53,11 @@ export class PalmFilter {
     }
   }
 
+  /** Lets the pen's range expire, in case its `up` never arrives. Its next `move` undoes this. */
+  clearPenContact(): void {
+    this.isPenInContact = false;
+  }
+
   /** Cancels every accepted contact and ignores it until it lifts. */
   release(): void {
     for (const sample of this.fingers.values()) this.forward(sample, 'cancel');
@@ -60,8 +67,9 @@ export class PalmFilter {
     // `ACTION_DOWN` is a gesture's first contact, so any other is stale: its `up` never arrived.
     if (sample.action === MotionAction.down || this.fingers.has(sample.pointerId)) this.release();
 
-    const isPenNear = this.context.settings.palmRejection && sample.timeMs <= this.penNearUntilMs;
-    if (isPenNear || this.isOversized(sample)) this.listener.onPalmRejected();
+    const isPenNear = this.isPenInContact || sample.timeMs <= this.penNearUntilMs;
+    const isPalm = (isPenNear && this.context.settings.palmRejection) || this.isOversized(sample);
+    if (isPalm) this.listener.onPalmRejected();
     else this.forward(sample, 'down');
   }
 

@@ -1,4 +1,4 @@
-/** `MotionEvent.getActionMasked()` values. Samsung's codes replace three while the side button is held. */
+/** `MotionEvent.getActionMasked()` values. Samsung's codes replace four while the side button is held. */
 export const MotionAction = {
   down: 0,
   up: 1,
@@ -13,10 +13,11 @@ export const MotionAction = {
   samsungButtonDown: 211,
   samsungButtonUp: 212,
   samsungButtonMove: 213,
+  samsungButtonCancel: 214,
 } as const;
 
 /** `MotionEvent.getToolType()` values. */
-export const MotionToolType = { finger: 1, stylus: 2, mouse: 3, eraser: 4 } as const;
+export const MotionToolType = { unknown: 0, finger: 1, stylus: 2, mouse: 3, eraser: 4 } as const;
 
 /** Bits of `MotionEvent.getButtonState()`. */
 export const MotionButton = { primary: 1, secondary: 2, stylusPrimary: 32 } as const;

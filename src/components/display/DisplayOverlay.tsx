@@ -1,19 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StreamSession } from '@/hooks/useDisplayScreen';
 
+import { DisconnectButton } from './DisconnectButton';
+import { InputSwitch } from './InputSwitch';
+import { StreamFigures } from './StreamFigures';
 import { Button } from '../ui/Button';
 import { Entrance } from '../ui/Entrance';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import { DisconnectButton } from './DisconnectButton';
-import { InputSwitch } from './InputSwitch';
-import { StreamFigures } from './StreamFigures';
 
 const TRANSPORT_ICONS = { wifi: 'wifi', hotspot: 'radio-outline', usb: 'flash' } as const;
+
+/**
+ * The width of the controls at a font scale of 1. Without a flex basis, Yoga gives a row with growing
+ * children the whole line.
+ */
+const CONTROLS_BASIS_DP = 480;
 
 interface Props {
   stream: StreamSession;
@@ -37,6 +43,7 @@ export function DisplayOverlay({
 }: Props): ReactElement {
   const { t } = useTranslation(['display', 'common']);
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const transportName = t(`common:transport.${transport}`);
   return (
     <View
@@ -65,7 +72,10 @@ export function DisplayOverlay({
             </View>
             <StreamFigures />
           </View>
-          <View className="grow flex-row items-center gap-3">
+          <View
+            className="shrink grow flex-row items-center gap-3"
+            style={{ flexBasis: CONTROLS_BASIS_DP * fontScale }}
+          >
             <InputSwitch
               isOn={isInputSwitchOn}
               onChange={onInputSwitchChange}

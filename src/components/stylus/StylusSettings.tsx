@@ -17,8 +17,8 @@ export function StylusSettings(): ReactElement {
     return (
       <ScrollView className="flex-1" contentContainerClassName="grow gap-4">
         <View className="flex-row gap-4">
-          <PressureCurveSection tester={tester} className="min-w-76 flex-1" />
-          <DrawingSwitches className="flex-1" />
+          <PressureCurveSection tester={tester} className="grow basis-76" />
+          <DrawingSwitches className="shrink grow basis-76" />
         </View>
         <StylusTestCanvas tester={tester} className="min-h-60 grow" />
       </ScrollView>
@@ -26,13 +26,13 @@ export function StylusSettings(): ReactElement {
   }
   return (
     <View className={`flex-1 flex-row ${isShort ? 'gap-4' : 'gap-6'}`}>
-      <View className="min-w-76 flex-[49]">
+      <View className="grow basis-76">
         <ScrollView persistentScrollbar contentContainerClassName="grow gap-4">
           <PressureCurveSection tester={tester} className="grow" />
           <DrawingSwitches />
         </ScrollView>
       </View>
-      <StylusTestCanvas tester={tester} className="flex-[51]" />
+      <StylusTestCanvas tester={tester} className="shrink grow basis-80" />
     </View>
   );
 }

@@ -160,6 +160,30 @@ describe('capture', () => {
     });
   });
 
+  test.each([1, 4])('shows a static desktop on a decoder that holds %i frames', async (count) => {
+    const host = createTestHost();
+    host.setDesktopStatic(true);
+    host.setLatency(1);
+    const { decoder } = await connectPaired(host);
+    decoder.setHeldFrameCount(count);
+
+    await advanceTimers(1000);
+
+    expect(decoder.decodedFrames[0]).toMatchObject({ isKeyFrame: true });
+  });
+
+  test('repeats an unchanged picture at most 4 times', async () => {
+    const host = createTestHost();
+    host.setDesktopStatic(true);
+    host.setLatency(1);
+    const { decoder, listeners } = await connectPaired(host);
+    decoder.setHeldFrameCount(1);
+
+    await advanceTimers(10_000);
+
+    expect(listeners.videoFrame).toHaveBeenCalledTimes(1 + 4);
+  });
+
   test('does not configure or call the source while it is encoding', async () => {
     const calls = [];
     const source = createSyntheticFrameSource();

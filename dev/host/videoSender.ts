@@ -6,6 +6,9 @@ import type { DisplayMode } from './displayMode';
 import type { HostContext } from './hostContext';
 import type { FlowControl, FrameSource } from './types';
 
+/** A decoder that holds frames shows the desktop's last change only once more frames follow it. */
+const MAX_REPEAT_COUNT = 4;
+
 /** One mode on one connection. */
 interface Stream {
   channel: MessageChannel;
@@ -13,6 +16,9 @@ interface Stream {
   flowControl: FlowControl;
   isConfigured: boolean;
   isKeyFrameDue: boolean;
+  isRepeatDue: boolean;
+  /** Frames sent since the last key frame or change of the desktop. */
+  repeatCount: number;
 }
 
 /** Captures a display at its frame rate while flow control allows. It outlives each connection. */
@@ -32,7 +38,15 @@ export class VideoSender {
     this.stop();
     const { config, maxBitrateBps } = mode;
     const flowControl = this.context.createFlowControl({ fps: config.fps, maxBitrateBps });
-    this.stream = { channel, mode, flowControl, isConfigured: false, isKeyFrameDue: true };
+    this.stream = {
+      channel,
+      mode,
+      flowControl,
+      isConfigured: false,
+      isKeyFrameDue: true,
+      isRepeatDue: false,
+      repeatCount: 0,
+    };
     channel.sendControl({ type: 'streamConfig', body: config });
     this.runTick(performance.now(), 1000 / config.fps);
   }
@@ -43,7 +57,10 @@ export class VideoSender {
   }
 
   recordAck({ frameId, outcome }: FrameAck): void {
-    this.stream?.flowControl.recordAck(frameId, outcome);
+    const { stream } = this;
+    if (!stream) return;
+    stream.flowControl.recordAck(frameId, outcome);
+    if (outcome === 'pending' && stream.repeatCount < MAX_REPEAT_COUNT) stream.isRepeatDue = true;
   }
 
   requestKeyFrame(): void {
@@ -61,10 +78,14 @@ export class VideoSender {
     if (this.stream && this.shouldCapture(this.stream)) void this.sendFrame(this.stream);
   }
 
-  private shouldCapture({ flowControl, isKeyFrameDue }: Stream): boolean {
-    const { status, isDesktopStatic } = this.context.settings;
+  private get hasDesktopChanged(): boolean {
+    return this.source.hasChanged && !this.context.settings.isDesktopStatic;
+  }
+
+  private shouldCapture({ flowControl, isKeyFrameDue, isRepeatDue }: Stream): boolean {
+    const { status } = this.context.settings;
     if (this.isEncoding || !status.isCapturePermitted || !flowControl.canSendFrame) return false;
-    return isKeyFrameDue || (this.source.hasChanged && !isDesktopStatic);
+    return isKeyFrameDue || isRepeatDue || this.hasDesktopChanged;
   }
 
   private async sendFrame(stream: Stream): Promise<void> {
@@ -73,6 +94,8 @@ export class VideoSender {
     stream.isConfigured = true;
     const isKeyFrame = stream.isKeyFrameDue;
     stream.isKeyFrameDue = false;
+    stream.isRepeatDue = false;
+    stream.repeatCount = isKeyFrame || this.hasDesktopChanged ? 0 : stream.repeatCount + 1;
 
     const captureTimeUs = getTimeUs();
     const data = await this.encodeFrame(stream, isKeyFrame);

@@ -12,7 +12,7 @@ const OVERLAY_TIMEOUT_MS = 6000;
 export type StreamSession = Extract<Session, { state: 'streaming' | 'reconnecting' }>;
 
 /** What is open over the picture. While anything is, no input reaches the Mac. */
-export type DisplayPanel = 'overlay' | 'stylus' | 'pro';
+type DisplayPanel = 'overlay' | 'stylus' | 'pro';
 
 interface DisplayScreenModel {
   /** Null for the moment between the end of a stream and the change of route. */
@@ -25,21 +25,14 @@ interface DisplayScreenModel {
   disconnect(): void;
 }
 
-/** Holds the system state that a stream needs, and restores it when Display closes. */
+/** Hides the system bars and holds the Wi-Fi lock, and restores both when Display closes. */
 function useStreamSystemState(isWireless: boolean): void {
   const { systemUi } = useServices();
-  const keepScreenOn = useStore(useStores().preferences, (state) => state.preferences.keepScreenOn);
 
   useEffect(() => {
     systemUi.setImmersive(true);
     return () => systemUi.setImmersive(false);
   }, [systemUi]);
-
-  useEffect(() => {
-    if (!keepScreenOn) return;
-    systemUi.setKeepAwake(true);
-    return () => systemUi.setKeepAwake(false);
-  }, [systemUi, keepScreenOn]);
 
   useEffect(() => {
     if (!isWireless) return;

@@ -15,7 +15,7 @@ interface RootNavigatorModel {
 
 export function useRootNavigator(): RootNavigatorModel {
   const { systemUi } = useServices();
-  const { session: sessionStore, sessionController } = useStores();
+  const { preferences, session: sessionStore, sessionController } = useStores();
   const hasStream = useStore(
     sessionStore,
     ({ session }) => session.state === 'streaming' || session.state === 'reconnecting',
@@ -23,6 +23,15 @@ export function useRootNavigator(): RootNavigatorModel {
   const approval = useStore(sessionStore, ({ session }) =>
     session.state === 'awaitingApproval' ? session : null,
   );
+  const keepScreenOn = useStore(preferences, (state) => state.preferences.keepScreenOn);
+
+  // A screen timeout suspends the app, which would cancel the pairing while the user is at the Mac.
+  const isKeptAwake = approval !== null || (hasStream && keepScreenOn);
+  useEffect(() => {
+    if (!isKeptAwake) return;
+    systemUi.setKeepAwake(true);
+    return () => systemUi.setKeepAwake(false);
+  }, [systemUi, isKeptAwake]);
 
   useEffect(
     () =>

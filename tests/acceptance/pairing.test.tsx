@@ -67,6 +67,12 @@ test('counts the approval time down from 60 s', async () => {
   expect(screen.getByText('Awaiting approval · 47 s left')).toBeOnTheScreen();
 });
 
+test('keeps the screen awake while it awaits approval', async () => {
+  const { fakeSystemUi } = await renderApp();
+  await openApprovalSheet();
+  expect(fakeSystemUi.isKeptAwake).toBe(true);
+});
+
 test('reports a timeout when nobody approves within 60 s', async () => {
   await renderApp();
   await openApprovalSheet();

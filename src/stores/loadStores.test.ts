@@ -135,6 +135,28 @@ test.each([
   expect(saveStatus.getState().hasSaveFailed).toBe(false);
 });
 
+describe('after a failed write', () => {
+  async function failPreferencesWrite() {
+    const app = await launchPaired();
+    app.fakeStorage.isWriteFailing = true;
+    await app.stores.preferences.getState().updatePreferences({ quality: 'sharp' });
+    app.fakeStorage.isWriteFailing = false;
+    return app;
+  }
+
+  test('withdraws the report once the same record is saved', async () => {
+    const { stores } = await failPreferencesWrite();
+    await stores.preferences.getState().updatePreferences({ quality: 'sharp' });
+    expect(stores.saveStatus.getState().hasSaveFailed).toBe(false);
+  });
+
+  test('keeps the report when another record is saved', async () => {
+    const { stores, fakeHost } = await failPreferencesWrite();
+    await stores.pairedHosts.getState().renameHost(fakeHost.fingerprint, 'Desk');
+    expect(stores.saveStatus.getState().hasSaveFailed).toBe(true);
+  });
+});
+
 test('leaves no timer or display behind after dispose', async () => {
   const app = await launchStreaming();
   app.stores.dispose();

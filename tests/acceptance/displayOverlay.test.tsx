@@ -88,3 +88,11 @@ test('Stylus opens the stylus options over the stream', async () => {
   await pressControl('Stylus');
   expect(screen.getByRole('switch', { name: 'Hover cursor' })).toBeOnTheScreen();
 });
+
+test('the stylus options do not cover "Unfold to use as display"', async () => {
+  const { fakeDevice } = await openOverlay(pairedProScenario);
+  await pressControl('Stylus');
+  act(() => fakeDevice.setFolded(true));
+  await advanceTime(0);
+  expect(screen.queryByRole('switch', { name: 'Hover cursor' })).not.toBeOnTheScreen();
+});

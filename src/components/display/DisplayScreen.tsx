@@ -6,14 +6,14 @@ import { fitPicture } from '@/domain/input/pictureMapping';
 import { useDisplayScreen } from '@/hooks/useDisplayScreen';
 import { useProPrompt } from '@/hooks/useProPrompt';
 
-import { InputLayer } from '../input/InputLayer';
-import { ProOffer } from '../pro/ProOffer';
-import { StylusOptions } from '../stylus/StylusOptions';
-import { Sheet } from '../ui/Sheet';
 import { DisplayNotices } from './DisplayNotices';
 import { DisplayOverlay } from './DisplayOverlay';
 import { Picture } from './Picture';
 import { getInterruption, StreamInterruption } from './StreamInterruption';
+import { InputLayer } from '../input/InputLayer';
+import { ProOffer } from '../pro/ProOffer';
+import { StylusOptions } from '../stylus/StylusOptions';
+import { Sheet } from '../ui/Sheet';
 
 export function DisplayScreen(): ReactElement {
   const { t } = useTranslation('display');
@@ -79,11 +79,12 @@ export function DisplayScreen(): ReactElement {
         onOpenPro={openPro}
         onDismissProPrompt={dismissProPrompt}
       />
-      {panel === 'stylus' && (
+      {!interruption && panel === 'stylus' && (
         <Sheet title={t('stylusSheetTitle')} maxWidthDp={880} onClose={closePanel}>
           <StylusOptions />
         </Sheet>
       )}
+      {/* Stays open through an interruption, because the store's own screen causes one. */}
       {panel === 'pro' && (
         <Sheet title={t('proSheetTitle')} maxWidthDp={960} onClose={closePanel}>
           <ProOffer />

@@ -1,4 +1,5 @@
 import { AppRoot } from '@/AppRoot';
+import { PEN_COOLDOWN_MS } from '@/domain/input/palmFilter';
 import { Fragment, type ReactElement } from 'react';
 import { create } from 'zustand';
 
@@ -44,7 +45,11 @@ function createPreviewHandle(): PreviewHandle {
     },
     mouseEmulation,
     pressBack: pressEscape,
-    tapThreeFingers,
+    tapThreeFingers() {
+      // A mouse that acts as a pen has just left range, so the fingers would count as a palm.
+      if (mouseEmulation.device === 'pen') setTimeout(tapThreeFingers, PEN_COOLDOWN_MS);
+      else tapThreeFingers();
+    },
     relaunchApp() {
       simulation.fakeSystemUi.isSplashVisible = true;
       useLaunchCount.setState((launchCount) => launchCount + 1);

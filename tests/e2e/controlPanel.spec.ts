@@ -75,6 +75,19 @@ for (const buttonName of ['Back (Esc)', 'Three-finger tap']) {
   });
 }
 
+test('Three-finger tap opens the overlay right after the mouse hovered as a pen', async ({
+  page,
+}) => {
+  const { tablet, panel } = await openPanel(page, 'paired');
+  await panel.getByLabel('Mouse acts as').selectOption('Pen');
+  await expect(tablet.getByTestId('video-viewport')).toBeVisible();
+  await tablet.getByTestId('pointer-capture').hover();
+
+  await page.getByRole('button', { name: 'Three-finger tap' }).click();
+
+  await expect(tablet.getByRole('button', { name: 'Disconnect' })).toBeVisible();
+});
+
 test('the mouse draws as a pen with the set pressure', async ({ page }) => {
   const { tablet, panel } = await openPanel(page, 'paired-pro');
   await panel.getByLabel('Mouse acts as').selectOption('Pen');
@@ -100,4 +113,15 @@ test('the size picker resizes the app’s display', async ({ page }) => {
   await expect
     .poll(() => page.evaluate(() => window.sparepaneDev!.fakeDevice.getDisplayMetrics()))
     .toMatchObject({ widthPx: 960, heightPx: 600, densityDpi: 160, physicalDpi: 160 });
+});
+
+test('granting the Nearby permission after a denial lists the Mac again', async ({ page }) => {
+  const { tablet, panel } = await openPanel(page, 'first-run');
+  await panel.getByText('Network', { exact: true }).click();
+  await panel.getByLabel('Nearby permission').selectOption('Denied');
+  await expect(tablet.getByText('Allow nearby devices')).toBeVisible();
+
+  await panel.getByLabel('Nearby permission').selectOption('Granted');
+
+  await expect(tablet.getByRole('button', { name: /Studio MacBook Pro/ })).toBeVisible();
 });

@@ -64,7 +64,7 @@ export function describeMacControls(handle: PreviewHandle): Control[] {
       'Drop link': () => host.dropLink(),
       'End session': () => host.endSession(),
       'Forget tablets': () => host.forgetTablets(),
-      'Change identity': () => host.replaceHandshakeKey(),
+      'Use a wrong key': () => host.replaceHandshakeKey(),
     }),
   ];
 }

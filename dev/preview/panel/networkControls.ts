@@ -4,7 +4,8 @@ import { type Control, createChoice, createToggle } from './controlTypes';
 const LOCATION_LABELS = { wifi: 'Wi-Fi', hotspot: 'Tablet’s hotspot', none: 'No network' };
 const PERMISSION_LABELS = { granted: 'Granted', undetermined: 'Not asked yet', denied: 'Denied' };
 
-export function describeNetworkControls({ fakeLan: lan, fakeHost }: PreviewHandle): Control[] {
+export function describeNetworkControls(handle: PreviewHandle): Control[] {
+  const { fakeLan: lan, fakeHost, fakeDevice } = handle;
   const { isWifiUp, isHotspotUp, isCellularUp, isBlackholed, permissionStatus, promptResult } =
     lan.switches;
   const hostLocation = lan.findSegments(fakeHost).at(0) ?? 'none';
@@ -17,9 +18,13 @@ export function describeNetworkControls({ fakeLan: lan, fakeHost }: PreviewHandl
       lan.detachHost(fakeHost);
       if (segment !== 'none') lan.attachHost(fakeHost, { segment });
     }),
-    createChoice('Nearby permission', permissionStatus, PERMISSION_LABELS, (status) =>
-      lan.setPermission(status, promptResult),
-    ),
+    createChoice('Nearby permission', permissionStatus, PERMISSION_LABELS, (status) => {
+      // A permission changes in Android's Settings, and the app reads it again when it returns.
+      const wasForeground = fakeDevice.isForeground;
+      fakeDevice.setForeground(false);
+      lan.setPermission(status, promptResult);
+      fakeDevice.setForeground(wasForeground);
+    }),
     createToggle('Allow when prompted', promptResult === 'granted', (isOn) =>
       lan.setPermission(permissionStatus, isOn ? 'granted' : 'denied'),
     ),

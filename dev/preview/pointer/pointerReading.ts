@@ -107,7 +107,10 @@ function readMouse({ buttons }: DomPointerEvent): [boolean, PointerAxes] {
   // The DOM and Android use the same bits for these two buttons.
   const buttonState = buttons & (DomButton.primary | DomButton.secondary);
   const isInContact = buttonState !== 0;
-  return [isInContact, { toolType: MotionToolType.mouse, buttonState, pressure: +isInContact }];
+  return [
+    isInContact,
+    { toolType: MotionToolType.mouse, buttonState, pressure: isInContact ? 1 : 0 },
+  ];
 }
 
 export function readPosition(

@@ -3,7 +3,7 @@ import { HOVER_TIMEOUT_MS } from './penTracker';
 import { MotionAction, type RawPointerSample } from './rawPointerSample';
 import type { SampleAction } from './sampleAction';
 
-const PEN_COOLDOWN_MS = 500;
+export const PEN_COOLDOWN_MS = 500;
 const MAX_FINGER_SIZE_MM = 30;
 
 /** Each contact is one `down`, any number of `move`, then one `up` or `cancel`. */

@@ -101,15 +101,15 @@ export class InputPipeline {
   }
 
   private routeFinger(sample: RawPointerSample, action: FingerAction): void {
-    const verdicts = this.overlayRecognizers.map((recognizer) =>
+    const results = this.overlayRecognizers.map((recognizer) =>
       recognizer.handleFinger(sample, action),
     );
-    const isClaimed = verdicts.some((verdict) => verdict !== 'none');
+    const isClaimed = results.some((result) => result !== 'none');
     // Cancelling first keeps a claimed lift from clicking; cancelling last covers a claimed landing.
     if (isClaimed) this.fingers.cancelGesture();
     this.fingers.handleFinger(sample, action);
     if (isClaimed) this.fingers.cancelGesture();
-    if (verdicts.includes('recognized')) this.listener.onOverlayGesture?.();
+    if (results.includes('recognized')) this.listener.onOverlayGesture?.();
   }
 
   private flush(): void {

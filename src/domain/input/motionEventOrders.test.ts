@@ -12,7 +12,7 @@ const STROKE = ['pen begin', 'pen move', 'pen end'];
 const CANCELLED_DRAG = ['touch begin', 'touch move', 'touch cancel'];
 const SECOND_POINTER = { pointerId: 1, ...getOffsetPosition(40) };
 
-function getSummaryOf(...batches) {
+function summarizeBatches(...batches) {
   const { feed, getSummary } = createPipelineHarness();
   feed(...batches);
   return getSummary();
@@ -20,7 +20,7 @@ function getSummaryOf(...batches) {
 
 describe('pen and palm in one MotionEvent stream', () => {
   test('sends only the stroke when the palm lands first', () => {
-    const summary = getSummaryOf(
+    const summary = summarizeBatches(
       finger('down', 0),
       [finger('move', 300), pen('pointerDown', 300, SECOND_POINTER)],
       [finger('move', 310, getOffsetPosition(5)), pen('move', 310, SECOND_POINTER)],
@@ -31,7 +31,7 @@ describe('pen and palm in one MotionEvent stream', () => {
   });
 
   test('keeps the stroke when Android cancels the palm with FLAG_CANCELED', () => {
-    const summary = getSummaryOf(
+    const summary = summarizeBatches(
       pen('down', 0),
       [pen('move', 10), finger('pointerDown', 10, SECOND_POINTER)],
       [pen('move', 20), finger('pointerUp', 20, { ...SECOND_POINTER, isCanceled: true })],
@@ -46,34 +46,39 @@ describe('pen and palm as separate devices, both with pointer ID 0', () => {
     ['before', [finger('cancel', 300), pen('down', 300)]],
     ['after', [pen('down', 300), finger('cancel', 300)]],
   ])('sends only the stroke when the palm is cancelled %s the pen lands', (_, landing) => {
-    const summary = getSummaryOf(finger('down', 0), ...landing, pen('move', 310), pen('up', 320));
+    const summary = summarizeBatches(
+      finger('down', 0),
+      ...landing,
+      pen('move', 310),
+      pen('up', 320),
+    );
     expect(summary).toEqual(STROKE);
   });
 });
 
 test('cancels a side-button stroke on Samsung’s code 214', () => {
   const samples = [211, 214].map((action, index) => pen('move', index, { action }));
-  expect(getSummaryOf(...samples)).toEqual(['pen begin', 'pen cancel']);
+  expect(summarizeBatches(...samples)).toEqual(['pen begin', 'pen cancel']);
 });
 
 describe('a cancel with no tool type, as a parent view synthesizes it', () => {
   const cancel = { action: MotionAction.cancel, toolType: MotionToolType.unknown, timeMs: 300 };
 
   test('releases the pen', () => {
-    expect(getSummaryOf(pen('down', 0), cancel)).toEqual(['pen begin', 'pen cancel']);
+    expect(summarizeBatches(pen('down', 0), cancel)).toEqual(['pen begin', 'pen cancel']);
   });
 
   test('releases the mouse', () => {
-    expect(getSummaryOf(mouse('down', 0), cancel)).toEqual(['touch begin', 'touch cancel']);
+    expect(summarizeBatches(mouse('down', 0), cancel)).toEqual(['touch begin', 'touch cancel']);
   });
 
   test('releases a finger whose pointer ID is not 0', () => {
     const drag = [finger('down', 0, { pointerId: 1 }), finger('move', 200, SECOND_POINTER)];
-    expect(getSummaryOf(...drag, cancel)).toEqual(CANCELLED_DRAG);
+    expect(summarizeBatches(...drag, cancel)).toEqual(CANCELLED_DRAG);
   });
 
   test('lets fingers work again after a stroke', () => {
-    const summary = getSummaryOf(pen('down', 0), cancel, ...createTap(3000));
+    const summary = summarizeBatches(pen('down', 0), cancel, ...createTap(3000));
     expect(summary.slice(-2)).toEqual(['touch begin', 'touch end']);
   });
 });
@@ -110,7 +115,7 @@ describe.each([NaN, Infinity])('a sample at x = %d', (xPx) => {
   });
 
   test('does not start a scroll or pinch from two resting fingers', () => {
-    const summary = getSummaryOf(
+    const summary = summarizeBatches(
       finger('down', 0),
       finger('pointerDown', 10, SECOND_POINTER),
       finger('move', 300, { xPx }),

@@ -10,7 +10,7 @@ const TAP_FINGER_COUNT = 3;
 const TAP_SLOP_MM = 5;
 
 /** `claimed`: the fingers may be making an overlay gesture, so the Mac must get nothing from them. */
-type OverlayVerdict = 'none' | 'claimed' | 'recognized';
+type RecognitionResult = 'none' | 'claimed' | 'recognized';
 
 /** Recognizes a finger that swipes inward from the view's left or right edge. */
 export class EdgeSwipeRecognizer {
@@ -19,7 +19,7 @@ export class EdgeSwipeRecognizer {
 
   constructor(private readonly context: InputContext) {}
 
-  handleFinger(sample: RawPointerSample, action: FingerAction): OverlayVerdict {
+  handleFinger(sample: RawPointerSample, action: FingerAction): RecognitionResult {
     if (action === 'down') return this.handleLanding(sample);
     const { swipe } = this;
     if (swipe?.landing.pointerId !== sample.pointerId) return 'none';
@@ -39,7 +39,7 @@ export class EdgeSwipeRecognizer {
     return swipe.isClaimed ? 'recognized' : 'none';
   }
 
-  private handleLanding(landing: RawPointerSample): OverlayVerdict {
+  private handleLanding(landing: RawPointerSample): RecognitionResult {
     const { viewWidthPx, pixelsPerMm } = this.context.settings;
     const edgeDistanceMm = Math.min(landing.xPx, viewWidthPx - landing.xPx) / pixelsPerMm;
     const inwardSign = landing.xPx < viewWidthPx / 2 ? 1 : -1;
@@ -56,7 +56,7 @@ export class ThreeFingerTapRecognizer {
 
   constructor(private readonly context: InputContext) {}
 
-  handleFinger(sample: RawPointerSample, action: FingerAction): OverlayVerdict {
+  handleFinger(sample: RawPointerSample, action: FingerAction): RecognitionResult {
     if (action === 'down') return this.handleLanding(sample);
     const landing = this.landings.find(({ pointerId }) => pointerId === sample.pointerId);
     if (!landing) return 'none';
@@ -77,7 +77,7 @@ export class ThreeFingerTapRecognizer {
     return this.landings[this.landings.length - 1]?.timeMs ?? -Infinity;
   }
 
-  private handleLanding(sample: RawPointerSample): OverlayVerdict {
+  private handleLanding(sample: RawPointerSample): RecognitionResult {
     if (sample.timeMs - this.lastLandingTimeMs > FINGER_HOLD_MS || this.liftCount > 0) this.reset();
     this.landings.push(sample);
     return this.landings.length >= TAP_FINGER_COUNT ? 'claimed' : 'none';

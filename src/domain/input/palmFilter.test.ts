@@ -9,8 +9,8 @@ import {
 
 const CLICK = ['touch begin', 'touch end'];
 
-const withSize = (sizeMm) => ({ touchMajorPx: sizeMm * PIXELS_PER_MM });
-const startDrag = () => [finger('down', 0), finger('move', 200, getOffsetPosition(10))];
+const getSizeFields = (sizeMm) => ({ touchMajorPx: sizeMm * PIXELS_PER_MM });
+const createDragStart = () => [finger('down', 0), finger('move', 200, getOffsetPosition(10))];
 
 function getTouchSummary(samples, settings) {
   const { feed, getSummary } = createPipelineHarness(settings);
@@ -57,7 +57,7 @@ describe('near the pen', () => {
   test.each([40, 800])(
     'sends nothing for a resting 12 mm contact when the pen arrives at %d ms',
     (timeMs) => {
-      const palm = withSize(12);
+      const palm = getSizeFields(12);
       const samples = [
         finger('down', 0, palm),
         finger('move', timeMs - 5, palm),
@@ -78,7 +78,7 @@ describe('near the pen', () => {
   });
 
   test('cancels a drag when the pen comes into range', () => {
-    const samples = [...startDrag(), pen('hoverEnter', 300), finger('up', 400)];
+    const samples = [...createDragStart(), pen('hoverEnter', 300), finger('up', 400)];
     expect(getTouchSummary(samples)).toEqual(['touch begin', 'touch move', 'touch cancel']);
   });
 
@@ -97,17 +97,17 @@ describe('near the pen', () => {
 
 describe('contact size', () => {
   test.each([30, 0])('accepts a major axis of %d mm', (sizeMm) => {
-    expect(getTouchSummary(createTap(0, withSize(sizeMm)))).toEqual(CLICK);
+    expect(getTouchSummary(createTap(0, getSizeFields(sizeMm)))).toEqual(CLICK);
   });
 
   test('drops a major axis of 31 mm even with palm rejection off', () => {
-    expect(getTouchSummary(createTap(0, withSize(31)), { palmRejection: false })).toEqual([]);
+    expect(getTouchSummary(createTap(0, getSizeFields(31)), { palmRejection: false })).toEqual([]);
   });
 
   test('cancels a drag that grows past 30 mm, and ignores it after it shrinks', () => {
     const samples = [
-      ...startDrag(),
-      finger('move', 250, withSize(31)),
+      ...createDragStart(),
+      finger('move', 250, getSizeFields(31)),
       finger('move', 300),
       finger('up', 350),
     ];
@@ -116,11 +116,11 @@ describe('contact size', () => {
 
   test('accepts a tap beside a resting palm', () => {
     const tap = ['pointerDown', 'pointerUp'].map((action) => finger(action, 100, { pointerId: 1 }));
-    expect(getTouchSummary([finger('down', 0, withSize(40)), ...tap])).toEqual(CLICK);
+    expect(getTouchSummary([finger('down', 0, getSizeFields(40)), ...tap])).toEqual(CLICK);
   });
 });
 
-describe('system verdicts', () => {
+describe('system cancels', () => {
   test.each([
     ['ACTION_CANCEL', finger('cancel', 60)],
     ['FLAG_CANCELED', finger('pointerUp', 60, { isCanceled: true })],
@@ -129,7 +129,7 @@ describe('system verdicts', () => {
   });
 
   test('cancels a drag whose up was lost when the next gesture begins', () => {
-    const samples = [...startDrag(), ...createTap(900, { pointerId: 1 })];
+    const samples = [...createDragStart(), ...createTap(900, { pointerId: 1 })];
     expect(getTouchSummary(samples)).toEqual([
       'touch begin',
       'touch move',

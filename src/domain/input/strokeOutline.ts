@@ -5,7 +5,7 @@ export interface StrokePoint {
   width: number;
 }
 
-function formatNumber(value: number): number {
+function roundToHundredths(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
@@ -13,12 +13,12 @@ function formatNumber(value: number): number {
 function formatRimPoint({ x, y, width }: StrokePoint, angleRad: number): string {
   const rimX = x + (Math.cos(angleRad) * width) / 2;
   const rimY = y + (Math.sin(angleRad) * width) / 2;
-  return `${formatNumber(rimX)} ${formatNumber(rimY)}`;
+  return `${roundToHundredths(rimX)} ${roundToHundredths(rimY)}`;
 }
 
 /** Returns the start point and the arc of the half of `point` that faces `angleRad`. */
 function buildCap(point: StrokePoint, angleRad: number): string {
-  const radius = formatNumber(point.width / 2);
+  const radius = roundToHundredths(point.width / 2);
   const arcStart = formatRimPoint(point, angleRad - Math.PI / 2);
   const arcEnd = formatRimPoint(point, angleRad + Math.PI / 2);
   return `${arcStart}A${radius} ${radius} 0 0 1 ${arcEnd}`;

@@ -47,3 +47,17 @@ test('pairing and streaming make no request beyond the page’s origin', async (
 
   expect([...requestedHosts]).toEqual([new URL(baseURL!).host]);
 });
+
+test('acceptance check 9: a forgotten Mac disappears, and the next connect needs approval', async ({
+  page,
+}) => {
+  await openScenario(page, 'paired', { path: '/devices' });
+
+  await page.getByRole('button', { name: 'Forget Studio MacBook Pro' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Forget' }).click();
+  await expect(page.getByText('No paired computers yet.')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Connect' }).click();
+  await page.getByRole('button', { name: /Studio MacBook Pro/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Approve on Studio MacBook Pro');
+});

@@ -17,7 +17,7 @@ import type { FakeLan, HostAttachment } from './network/types';
 const APPEAR_DELAY_MS = 500;
 
 /** The parts that differ between Jest and the browser preview. */
-export type SimulationOptions = Pick<Services, 'videoDecoder' | 'VideoSurface' | 'PointerCapture'> &
+type SimulationOptions = Pick<Services, 'videoDecoder' | 'VideoSurface' | 'PointerCapture'> &
   Pick<FakeHostOptions, 'createFrameSource'> & { crypto: CryptoPrimitives };
 
 /** A tablet, a network, a Mac and a store in memory, around the real protocol and discovery code. */

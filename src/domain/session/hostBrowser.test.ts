@@ -110,3 +110,10 @@ test('notices a permission granted in Settings on return to the foreground', asy
   await app.reopenApp();
   expect(getBrowserState(app)).toMatchObject({ permissionStatus: 'granted', hosts: [{}] });
 });
+
+test('notices a permission granted in split screen, where the app stays in the foreground', async () => {
+  const app = await launchWithPermission('denied');
+  app.fakeLan.setPermission('granted');
+  await advanceTimers(2000);
+  expect(getBrowserState(app)).toMatchObject({ permissionStatus: 'granted', hosts: [{}] });
+});

@@ -1,3 +1,4 @@
+import { QUERY_INTERVAL_MS } from '../discovery/constants';
 import type {
   DiscoveredHost,
   HostDiscovery,
@@ -50,6 +51,7 @@ export function createHostBrowser(discovery: HostDiscovery, network: LocalNetwor
   let state: HostBrowserState = { hosts: [], permissionStatus: null, interfaces: null };
   let isActive = false;
   let hasReportSinceStart = false;
+  let permissionTimer: ReturnType<typeof setTimeout> | undefined;
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
   function reportChange(): void {
@@ -97,9 +99,18 @@ export function createHostBrowser(discovery: HostDiscovery, network: LocalNetwor
     if (isChange) emitter.emit('networkChanged');
   }
 
+  /** Checks again on a timer: in split screen the user can grant it without leaving the app. */
+  function handleMissingPermission(permissionStatus: PermissionStatus): void {
+    hasReportSinceStart = false;
+    clearTimeout(permissionTimer);
+    if (isActive) permissionTimer = setTimeout(() => discovery.start(), QUERY_INTERVAL_MS);
+    setPermissionStatus(permissionStatus);
+  }
+
   function setActive(shouldBeActive: boolean): void {
     if (shouldBeActive === isActive) return;
     isActive = shouldBeActive;
+    clearTimeout(permissionTimer);
     if (isActive) {
       discovery.start();
     } else {
@@ -112,10 +123,7 @@ export function createHostBrowser(discovery: HostDiscovery, network: LocalNetwor
     discovery.on('found', handleFound),
     discovery.on('lost', handleLost),
     discovery.on('interfacesChanged', handleInterfaces),
-    discovery.on('permissionDenied', (permissionStatus) => {
-      hasReportSinceStart = false;
-      setPermissionStatus(permissionStatus);
-    }),
+    discovery.on('permissionDenied', handleMissingPermission),
     network.on('changed', () => emitter.emit('networkChanged')),
   );
 

@@ -1,4 +1,3 @@
-import { createSyntheticFrameSource } from './host/syntheticFrameSource';
 import { createHostThatReadsHello } from '../tests/support/faultyHosts';
 import {
   advanceTimers,
@@ -8,6 +7,8 @@ import {
   createTabletProfile,
   createTestHost,
 } from '../tests/support/protocolFixtures';
+
+import { createSyntheticFrameSource } from './host/syntheticFrameSource';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

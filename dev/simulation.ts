@@ -5,6 +5,7 @@ import { dnsCodec } from '@/services/dnsCodec';
 import type { Services } from '@/services/types';
 
 import { version } from '../package.json';
+
 import { FakeBilling } from './fakeBilling';
 import { FakeDevice } from './fakeDevice';
 import { createFakeHost } from './fakeHost';

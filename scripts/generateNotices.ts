@@ -7,6 +7,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { dependencies } from '../package.json';
+
 import { readBundledPackageDirectories } from './androidBundle';
 
 const OUTPUT_PATH = 'assets/notices.json';

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { fakeQuickBase64 } from '../dev/fakeSocketModules';
+
 import { dialFakeSocket } from './support/dialFakeSocket';
 
 const TCP_JAVA_DIRECTORY =

@@ -2,10 +2,11 @@ import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 
 import type { StreamConfig } from '@/domain/video/types';
 
-import { createFramePacer } from './framePacer';
-import { createH264Encoder, type H264Encoder } from './h264Encoder';
 import { createDesktopScene } from '../desktop/desktopScene';
 import type { FrameSource } from '../host/types';
+
+import { createFramePacer } from './framePacer';
+import { createH264Encoder, type H264Encoder } from './h264Encoder';
 
 for (const weight of ['500Medium', '600SemiBold']) {
   const fontPath = require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);

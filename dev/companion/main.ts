@@ -7,6 +7,7 @@ import { createFakeHost } from '../fakeHost';
 import type { FakeHost } from '../host/types';
 import { wrapNodeSocket } from '../network/nodeStream';
 import { nodeCrypto } from '../nodeCrypto';
+
 import { createFfmpegFrameSource } from './ffmpegFrameSource';
 import { assertEncoderAvailable } from './h264Encoder';
 import { advertiseHost } from './mdnsAdvertiser';

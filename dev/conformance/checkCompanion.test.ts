@@ -17,6 +17,7 @@ import {
 import { advanceTimers, createTestHost, TEST_ENDPOINT } from '../../tests/support/protocolFixtures';
 import { createMemoryStreamPair } from '../network/memoryStream';
 import { nodeCrypto } from '../nodeCrypto';
+
 import { checkCompanion } from './checkCompanion';
 
 /** Offsets in a `frameStart` message. */

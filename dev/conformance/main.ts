@@ -1,5 +1,6 @@
 import { dialNodeStream } from '../network/nodeStream';
 import { nodeCrypto } from '../nodeCrypto';
+
 import { checkCompanion, type RuleResult } from './checkCompanion';
 import { parseEndpointArgument } from './endpointArgument';
 

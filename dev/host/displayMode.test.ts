@@ -1,6 +1,7 @@
-import { chooseDisplayMode } from './displayMode';
 import { connectPaired, createTabletProfile } from '../../tests/support/protocolFixtures';
 import { connectScripted } from '../../tests/support/scriptedHost';
+
+import { chooseDisplayMode } from './displayMode';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -3,11 +3,12 @@ import { createEmitter } from '@/domain/events';
 import type { ByteStream, DialStream, Endpoint } from '@/domain/protocol/byteStream';
 import { DEFAULT_PORT } from '@/domain/protocol/constants';
 
+import type { FakeHost } from '../host/types';
+
 import { FakeLocalNetwork, type Datagram } from './fakeLocalNetwork';
 import { answerQuery, createServiceRecords } from './mdnsResponder';
 import { createMemoryStreamPair } from './memoryStream';
 import type { FakeLan, HostAttachment, Segment } from './types';
-import type { FakeHost } from '../host/types';
 
 const SEGMENTS: Segment[] = ['wifi', 'hotspot'];
 const FIRST_HOST_OCTET = 10;

@@ -1,6 +1,7 @@
-import { colors } from '@/theme/tokens';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+
+import { colors } from '@/theme/tokens';
 
 import type { FakeSystemUi } from '../fakeSystemUi';
 

@@ -1,5 +1,6 @@
-import { colors } from '@/theme/tokens';
 import type { CSSProperties, ReactElement } from 'react';
+
+import { colors } from '@/theme/tokens';
 
 const PAGE_STYLE: CSSProperties = {
   display: 'grid',

@@ -1,10 +1,12 @@
-import { AppRoot } from '@/AppRoot';
-import { PEN_COOLDOWN_MS } from '@/domain/input/palmFilter';
 import { Fragment, type ReactElement } from 'react';
 import { create } from 'zustand';
 
+import { AppRoot } from '@/AppRoot';
+import { PEN_COOLDOWN_MS } from '@/domain/input/palmFilter';
+
 import type { Scenario } from '../scenarios/types';
 import { createSimulation } from '../simulation';
+
 import { mapEscapeToBack, pressEscape, trackViewport } from './browserDevice';
 import { applyFontScale } from './fontScale';
 import { nobleCrypto } from './nobleCrypto';

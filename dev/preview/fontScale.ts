@@ -1,5 +1,6 @@
-import { typeScale } from '@/theme/tokens';
 import { Dimensions } from 'react-native';
+
+import { typeScale } from '@/theme/tokens';
 
 const MAX_TEXT_SIZE_PX = 120;
 const SCALED_PROPERTIES = ['font-size', 'line-height'];

@@ -1,9 +1,10 @@
-import type { CryptoPrimitives } from '@/domain/protocol/cryptoPrimitives';
 import { gcm } from '@noble/ciphers/aes.js';
 import { x25519 } from '@noble/curves/ed25519.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { randomBytes } from '@noble/hashes/utils.js';
+
+import type { CryptoPrimitives } from '@/domain/protocol/cryptoPrimitives';
 
 /** WebCrypto is asynchronous, and the protocol needs synchronous primitives. */
 export const nobleCrypto: CryptoPrimitives = {

@@ -1,6 +1,7 @@
 import type { DesktopState } from '../desktop/desktopModel';
 import type { FakeHost } from '../host/types';
 import type { Simulation } from '../simulation';
+
 import type { MouseEmulation } from './pointer/pointerReading';
 
 const HANDLE_READY_EVENT = 'sparepaneDevReady';

@@ -1,10 +1,12 @@
-import { fontAssets } from '@/theme/fonts';
 import { registerRootComponent } from 'expo';
 import { loadAsync as loadFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 
-import { createAppPage } from './createAppPage';
+import { fontAssets } from '@/theme/fonts';
+
 import { scenarios } from '../scenarios/scenarios';
+
+import { createAppPage } from './createAppPage';
 import { PanelPage } from './panel/PanelPage';
 import { parsePreviewOptions } from './previewOptions';
 import { StartError } from './StartError';

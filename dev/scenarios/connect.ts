@@ -1,4 +1,5 @@
 import { seedPairing } from '../seedPairing';
+
 import { pairedScenario } from './pairing';
 import type { Scenario } from './types';
 

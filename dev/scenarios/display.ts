@@ -1,4 +1,5 @@
 import { seedPairing } from '../seedPairing';
+
 import { pairedProScenario, pairedScenario } from './pairing';
 import type { Scenario } from './types';
 

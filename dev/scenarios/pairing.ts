@@ -1,4 +1,5 @@
 import { seedPairing, seedPreferences } from '../seedPairing';
+
 import type { Scenario } from './types';
 
 /** A returning user whose Mac connects automatically. */

@@ -4,6 +4,7 @@ import { createRecordStorage } from '@/domain/storage/recordStorage';
 import { ENTITLEMENT_KEY } from '@/stores/entitlementStore';
 
 import type { Simulation } from '../simulation';
+
 import type { Scenario } from './types';
 
 /** Caches a yearly subscription that the fake store does not have. Call it before launch. */

@@ -2,6 +2,7 @@ import type { UsbStatus } from '@/domain/device/types';
 
 import { seedPairing } from '../seedPairing';
 import type { Simulation } from '../simulation';
+
 import type { Scenario } from './types';
 
 const DEBUGGING_ENABLED = { isDeveloperModeReported: true, isDebuggingReported: true };

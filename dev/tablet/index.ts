@@ -1,9 +1,10 @@
 import '@expo/metro-runtime';
 
-import { AppRoot } from '@/AppRoot';
-import { createAndroidServices } from '@/services/androidServices';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+import { createAndroidServices } from '@/services/androidServices';
 
 import { FakeBilling } from '../fakeBilling';
 

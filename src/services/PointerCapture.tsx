@@ -1,10 +1,11 @@
 import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react';
 
-import type { PointerCaptureProps } from './types';
 import {
   displaySurfaceModule,
   PointerCaptureView,
 } from '../../modules/display-surface/displaySurfaceModule';
+
+import type { PointerCaptureProps } from './types';
 
 let lastCaptureId = 0;
 

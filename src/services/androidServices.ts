@@ -8,6 +8,8 @@ import QuickCrypto from 'react-native-quick-crypto';
 import { createHostDiscovery } from '@/domain/discovery/hostDiscovery';
 import { createHostLinkFactory } from '@/domain/protocol/hostLink';
 
+import { VideoSurfaceView } from '../../modules/display-surface/displaySurfaceModule';
+
 import { createCryptoPrimitives } from './cryptoAdapter';
 import { createDeviceStatus } from './deviceStatusAdapter';
 import { dnsCodec } from './dnsCodec';
@@ -19,7 +21,6 @@ import { createSystemUi } from './systemUiAdapter';
 import { createTcpDialer } from './tcpDialer';
 import type { Services } from './types';
 import { createVideoDecoder } from './videoDecoderAdapter';
-import { VideoSurfaceView } from '../../modules/display-surface/displaySurfaceModule';
 
 /** Call once, before the first render: the adapters subscribe to native events and hold the splash screen. */
 export function createAndroidServices(): Services {

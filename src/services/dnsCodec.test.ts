@@ -2,8 +2,9 @@ import { hex } from '@scure/base';
 import { encode } from 'dns-packet';
 import * as fc from 'fast-check';
 
-import { dnsCodec } from './dnsCodec';
 import { createRecords, encodeReply } from '../../tests/support/discoveryHarness';
+
+import { dnsCodec } from './dnsCodec';
 
 const PROPERTY_OPTIONS = { seed: 5353, numRuns: 2_000 };
 

@@ -1,8 +1,9 @@
 import type { DatagramSocket, LocalNetwork, NetworkInterfaceInfo } from '@/domain/discovery/types';
 import { createEmitter } from '@/domain/events';
 
-import type { NetworkPermission } from './networkPermission';
 import { localNetworkModule } from '../../modules/local-network/localNetworkModule';
+
+import type { NetworkPermission } from './networkPermission';
 
 let lastSocketId = 0;
 

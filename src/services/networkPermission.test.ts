@@ -1,7 +1,8 @@
 import { PermissionsAndroid } from 'react-native';
 
-import { createNetworkPermission } from './networkPermission';
 import { FakeStorage } from '../../dev/fakeStorage';
+
+import { createNetworkPermission } from './networkPermission';
 
 const checkPermission = jest.spyOn(PermissionsAndroid, 'check');
 const showPrompt = jest.spyOn(PermissionsAndroid, 'request');

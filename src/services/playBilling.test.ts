@@ -1,7 +1,8 @@
 import { Linking } from 'react-native';
 
-import { playBilling } from './playBilling';
 import appConfig from '../../app.json';
+
+import { playBilling } from './playBilling';
 
 const openURL = jest.spyOn(Linking, 'openURL');
 

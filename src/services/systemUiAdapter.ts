@@ -6,9 +6,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 
+import { localNetworkModule } from '../../modules/local-network/localNetworkModule';
+
 import { openSystemPage } from './systemPages';
 import type { SystemUi } from './types';
-import { localNetworkModule } from '../../modules/local-network/localNetworkModule';
 
 const KEEP_AWAKE_TAG = 'display';
 const FIRST_API_LEVEL_KEEPING_BARS_HIDDEN = 30;

@@ -2,12 +2,13 @@ import { DAY_MS, FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 import type { Entitlement } from '@/domain/billing/types';
 import { createRecordStorage } from '@/domain/storage/recordStorage';
 
-import { loadEntitlementStore } from './entitlementStore';
 import { FakeBilling } from '../../dev/fakeBilling';
 import { FakeDevice } from '../../dev/fakeDevice';
 import { FakeStorage } from '../../dev/fakeStorage';
 import { createFakeLan } from '../../dev/network/fakeLan';
 import type { FakeLan } from '../../dev/network/types';
+
+import { loadEntitlementStore } from './entitlementStore';
 
 const MONTH_MS = 30 * DAY_MS;
 

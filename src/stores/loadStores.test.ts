@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { StorageError } from '@/domain/storage/types';
 
-import { loadStores } from './loadStores';
 import { seedPairing, seedPreferences } from '../../dev/seedPairing';
 import {
   addVisibleHost,
@@ -12,6 +11,8 @@ import {
   launchStreaming,
   startSimulation,
 } from '../../tests/support/launchStores';
+
+import { loadStores } from './loadStores';
 
 /** Returns a simulation that has stored every kind of record, with two paired hosts. */
 async function startWithEveryRecord() {

@@ -1,7 +1,8 @@
 import { createRecordStorage } from '@/domain/storage/recordStorage';
 
-import { loadPreferencesStore } from './preferencesStore';
 import { FakeStorage } from '../../dev/fakeStorage';
+
+import { loadPreferencesStore } from './preferencesStore';
 
 let storage;
 

@@ -1,4 +1,5 @@
 import { loadScreenStates, openScreenState } from '../screenshots/screenState';
+
 import { findAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/test';
 

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
+
 import { getDesktopState, openScenario } from './support/preview';
 import { expect, test } from './support/test';
-import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
 
 async function openPanel(page: Page, scenario: string) {
   await openScenario(page, scenario, { hasPanel: true });

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
+import { palette } from '../../dev/desktop/palette';
+
 import { type DecodedFrame, isColorNear, readDecodedFrame } from './support/decodedPixels';
 import { createPen, createTouchscreen } from './support/pointers';
 import { getDesktopState, mapPictureToPage, openScenario, waitForPicture } from './support/preview';
 import { expect, test } from './support/test';
-import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
-import { palette } from '../../dev/desktop/palette';
 
 /** Fractions of the sketch's paper. */
 const LINE_Y = 0.4;

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
+
 import { createTouchscreen, type TouchPoint } from './support/pointers';
 import { getDesktopState, mapPictureToPage, openScenario, waitForPicture } from './support/preview';
 import { expect, test } from './support/test';
-import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
 
 const GESTURE_STEP_COUNT = 20;
 

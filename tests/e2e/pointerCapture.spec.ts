@@ -1,7 +1,8 @@
+import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
+
 import { createPen, createTouchscreen } from './support/pointers';
 import { getDesktopState, mapPictureToPage, openScenario, waitForPicture } from './support/preview';
 import { expect, test } from './support/test';
-import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
 
 // At two physical pixels per dp, a mix-up of the units misses its target.
 test.use({ deviceScaleFactor: 2 });

@@ -1,6 +1,7 @@
+import { typeScale } from '../../src/theme/tokens';
+
 import { openScenario, waitForApp } from './support/preview';
 import { expect, test } from './support/test';
-import { typeScale } from '../../src/theme/tokens';
 
 test('an unknown scenario lists the known ones', async ({ page }) => {
   await page.goto('/?scenario=missing');

@@ -1,5 +1,6 @@
 import { TABLET_SIZES } from '../../dev/preview/tabletSizes';
 import { loadScreenStates, openScreenState } from '../screenshots/screenState';
+
 import { expect, test } from './support/test';
 import { findYogaDifferences } from './support/yogaLayout';
 

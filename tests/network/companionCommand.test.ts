@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import { test } from 'node:test';
 
 import { createTabletProfile } from '../support/protocolFixtures';
+
 import { createNpmCommand, createStateFilePath, startLoopbackCompanion } from './support/companion';
 import { connectTablet } from './support/loopbackTablet';
 import { createNodeCommand, startProcess } from './support/managedProcess';

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
 import { palette } from '../../dev/desktop/palette';
 import { createPenEvent } from '../support/protocolFixtures';
+
 import { startLoopbackCompanion } from './support/companion';
 import { decodeLastPicture, probeFrames } from './support/decodeVideo';
 import { connectTablet } from './support/loopbackTablet';

@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import { loadScreenStates, openScreenState } from './screenState';
 import { TABLET_SIZES } from '../../dev/preview/tabletSizes';
 import { findAccessibilityViolations } from '../e2e/support/accessibility';
 import { expect, test } from '../e2e/support/test';
+
+import { loadScreenStates, openScreenState } from './screenState';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../dist/screenshots');
 

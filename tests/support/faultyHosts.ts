@@ -5,10 +5,11 @@ import { encodeJson } from '@/domain/protocol/json';
 import { MESSAGE_TYPE_BYTES, type MessageType } from '@/domain/protocol/messageTypes';
 import { encodePreamble } from '@/domain/protocol/records';
 
-import { createTestHost } from './protocolFixtures';
 import { createSyntheticFrameSource } from '../../dev/host/syntheticFrameSource';
 import type { FrameSource } from '../../dev/host/types';
 import { nodeCrypto } from '../../dev/nodeCrypto';
+
+import { createTestHost } from './protocolFixtures';
 
 type Rewrite = (plaintext: Uint8Array) => Uint8Array;
 

@@ -1,8 +1,9 @@
 import { loadStores } from '@/stores/loadStores';
 import type { Stores } from '@/stores/types';
 
-import { createTestSimulation, type TestSimulation } from './createTestSimulation';
 import { seedPairing } from '../../dev/seedPairing';
+
+import { createTestSimulation, type TestSimulation } from './createTestSimulation';
 
 /** The time that a simulated Mac takes to start advertising itself. */
 const APPEARANCE_MS = 500;

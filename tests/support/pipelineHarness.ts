@@ -2,8 +2,9 @@ import { createInputEvent, type InputSettings } from '@/domain/input/inputContex
 import type { InputEvent } from '@/domain/input/inputEvent';
 import { InputPipeline } from '@/domain/input/inputPipeline';
 
-import { PIXELS_PER_MM, type Sample } from './pointerSamples';
 import { packPointerSamples } from '../../dev/packPointerSamples';
+
+import { PIXELS_PER_MM, type Sample } from './pointerSamples';
 
 export const FULL_SCREEN_SETTINGS: InputSettings = {
   pictureRectPx: { x: 0, y: 0, width: 2560, height: 1600 },

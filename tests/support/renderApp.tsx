@@ -6,6 +6,7 @@ import { Profiler } from 'react';
 import { AppShell } from '@/components/start/AppShell';
 
 import type { Scenario } from '../../dev/scenarios/types';
+
 import { createTestSimulation, type TestSimulation } from './createTestSimulation';
 
 const TIME_STEP_MS = 100;

@@ -9,9 +9,10 @@ import { encodeRecord } from '@/domain/protocol/records';
 import { encodeFrame } from '@/domain/protocol/videoMessages';
 import type { VideoFrame } from '@/domain/video/types';
 
-import { advanceTimers, connectLink } from './protocolFixtures';
 import { answerHandshake, type AuthenticatedTablet } from '../../dev/host/responderHandshake';
 import { nodeCrypto } from '../../dev/nodeCrypto';
+
+import { advanceTimers, connectLink } from './protocolFixtures';
 
 export const TEST_CONFIG = { codec: 'h264', widthPx: 2560, heightPx: 1600, fps: 60 } as const;
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pairedScenario } from '../../dev/scenarios/pairing';
+
 import { advanceTime, advanceUntil, renderApp, type RenderOptions } from './renderApp';
 
 export function waitForPicture() {

@@ -6,10 +6,11 @@ import { type InputGateOptions, useInputGate } from '@/hooks/useInputGate';
 import { ServicesProvider } from '@/providers/ServicesProvider';
 import { StoresProvider } from '@/providers/StoresProvider';
 
-import { advanceTimers, launchStores, startSimulation } from './launchStores';
-import type { Sample } from './pointerSamples';
 import { packPointerSamples } from '../../dev/packPointerSamples';
 import { seedPairing, seedPreferences } from '../../dev/seedPairing';
+
+import { advanceTimers, launchStores, startSimulation } from './launchStores';
+import type { Sample } from './pointerSamples';
 
 /** The props of an `InputLayer` over a picture that fills the screen. */
 export const INPUT_LAYER_PROPS = {

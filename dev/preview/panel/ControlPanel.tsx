@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 
 import type { PreviewHandle } from '../previewHandle';
+
 import { ControlRow } from './ControlRow';
 import { describeMacControls, findActiveHost } from './macControls';
 import { MacScreen } from './MacScreen';

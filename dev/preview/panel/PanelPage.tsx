@@ -1,7 +1,6 @@
 import './panelPage.css';
 import './controls.css';
 
-import { colors, fontFamilies } from '@/theme/tokens';
 import {
   type CSSProperties,
   type ReactElement,
@@ -10,9 +9,12 @@ import {
   useSyncExternalStore,
 } from 'react';
 
+import { colors, fontFamilies } from '@/theme/tokens';
+
 import { type PreviewHandle, subscribeToHandle } from '../previewHandle';
 import type { PreviewOptions } from '../previewOptions';
 import { TABLET_SIZES } from '../tabletSizes';
+
 import { ControlPanel } from './ControlPanel';
 import { ControlRow } from './ControlRow';
 import { createActions, createChoice } from './controlTypes';

@@ -2,6 +2,7 @@ import { PROTOCOL_VERSION } from '@/domain/protocol/constants';
 
 import type { FakeHost } from '../../host/types';
 import type { PreviewHandle } from '../previewHandle';
+
 import { type Control, createActions, createChoice, createToggle } from './controlTypes';
 
 const RESOLUTIONS = ['1280 × 800', '1280 × 720', '1024 × 768', '1920 × 1080', '800 × 1280'];

@@ -1,4 +1,5 @@
 import type { PreviewHandle } from '../previewHandle';
+
 import { type Control, createChoice, createToggle } from './controlTypes';
 
 const LOCATION_LABELS = { wifi: 'Wi-Fi', hotspot: 'Tablet’s hotspot', none: 'No network' };

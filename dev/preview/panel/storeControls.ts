@@ -1,4 +1,5 @@
 import type { PreviewHandle } from '../previewHandle';
+
 import { type Control, createActions, createChoice, createToggle } from './controlTypes';
 
 const OUTCOME_LABELS = {

@@ -1,5 +1,6 @@
 import type { MouseEmulation } from '../pointer/pointerReading';
 import type { PreviewHandle } from '../previewHandle';
+
 import {
   type Control,
   createChoice,

@@ -1,5 +1,7 @@
 import { MotionAction, MotionToolType } from '@/domain/input/rawPointerSample';
 
+import { packPointerSamples } from '../../packPointerSamples';
+
 import { MotionEventSequencer, type MotionSamples } from './motionEventSequencer';
 import {
   type CaptureGeometry,
@@ -8,7 +10,6 @@ import {
   readPointer,
   readPosition,
 } from './pointerReading';
-import { packPointerSamples } from '../../packPointerSamples';
 
 const WHEEL_DETENT_CSS_PX = 100;
 

@@ -1,6 +1,7 @@
-import type { PointerCaptureProps } from '@/services/types';
 import { type ComponentType, type CSSProperties, useEffect, useEffectEvent, useRef } from 'react';
 import { View } from 'react-native';
+
+import type { PointerCaptureProps } from '@/services/types';
 
 import { capturePointers } from './capturePointers';
 import type { MouseEmulation } from './pointerReading';

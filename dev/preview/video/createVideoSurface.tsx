@@ -1,6 +1,7 @@
-import type { VideoSurfaceProps } from '@/services/types';
 import { type ComponentType, type CSSProperties, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+
+import type { VideoSurfaceProps } from '@/services/types';
 
 import type { WebCodecsDecoder } from './webCodecsDecoder';
 

@@ -1,9 +1,10 @@
 import type { InputEvent } from '@/domain/input/inputEvent';
 import type { StreamConfig } from '@/domain/video/types';
 
-import { createEncoderConfig } from './h264';
 import { createDesktopScene } from '../../desktop/desktopScene';
 import type { FrameSource } from '../../host/types';
+
+import { createEncoderConfig } from './h264';
 
 /** Reconfiguring restarts rate control, so smaller changes of the requested bitrate are ignored. */
 const MIN_BITRATE_CHANGE_RATIO = 0.3;

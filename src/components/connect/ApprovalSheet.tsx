@@ -11,6 +11,7 @@ import { CountdownBar } from '../ui/CountdownBar';
 import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+
 import { PairingCode } from './PairingCode';
 
 interface Props {

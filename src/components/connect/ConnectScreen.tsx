@@ -10,6 +10,7 @@ import { Backdrop } from '../ui/Backdrop';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { TwoPanes } from '../ui/TwoPanes';
+
 import { ConnectHero } from './ConnectHero';
 import { FailureNotice } from './FailureNotice';
 import { HostList } from './HostList';

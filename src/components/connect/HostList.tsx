@@ -6,6 +6,7 @@ import type { HostRowModel } from '@/hooks/useHostRows';
 import { Card } from '../ui/Card';
 import { Entrance } from '../ui/Entrance';
 import { Pulse } from '../ui/Pulse';
+
 import { HostRow } from './HostRow';
 
 function SkeletonRow({ className }: { className: string }): ReactElement {

@@ -13,6 +13,7 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+
 import { HostStatusText } from './HostStatusText';
 
 const BADGE_TONES = { new: 'accent', paired: 'success', awaitingApproval: 'warning' } as const;

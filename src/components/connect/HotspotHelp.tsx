@@ -10,6 +10,7 @@ import { Icon } from '../ui/Icon';
 import { LinkRow } from '../ui/LinkRow';
 import { Sheet } from '../ui/Sheet';
 import { TitledText } from '../ui/TitledText';
+
 import { GuideCard } from './GuideCard';
 
 export function InlineHotspotHelp(): ReactElement {

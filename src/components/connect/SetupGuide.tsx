@@ -5,6 +5,7 @@ import { useServices } from '@/providers/ServicesProvider';
 
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
+
 import { GuideCard } from './GuideCard';
 
 const GUIDES = {

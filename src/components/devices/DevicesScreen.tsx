@@ -10,6 +10,7 @@ import { DevicesIllustration } from '../illustrations/DevicesIllustration';
 import { Button } from '../ui/Button';
 import { HeroPanel } from '../ui/HeroPanel';
 import { Screen } from '../ui/Screen';
+
 import { PairedHostCard } from './PairedHostCard';
 
 export function DevicesScreen(): ReactElement {

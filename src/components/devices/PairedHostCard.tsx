@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
+
 import { ForgetDialog } from './ForgetDialog';
 import { RenameDialog } from './RenameDialog';
 

@@ -9,6 +9,7 @@ import { PairingCode } from '../connect/PairingCode';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { NoticeStack } from '../ui/NoticeStack';
+
 import { WeakNetworkBanner } from './WeakNetworkBanner';
 
 const ADVICE_APPEARANCES = {

@@ -5,13 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StreamSession } from '@/hooks/useDisplayScreen';
 
-import { DisconnectButton } from './DisconnectButton';
-import { InputSwitch } from './InputSwitch';
-import { StreamFigures } from './StreamFigures';
 import { Button } from '../ui/Button';
 import { Entrance } from '../ui/Entrance';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+
+import { DisconnectButton } from './DisconnectButton';
+import { InputSwitch } from './InputSwitch';
+import { StreamFigures } from './StreamFigures';
 
 const TRANSPORT_ICONS = { wifi: 'wifi', hotspot: 'radio-outline', usb: 'flash' } as const;
 

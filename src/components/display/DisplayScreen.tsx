@@ -6,14 +6,15 @@ import { fitPicture } from '@/domain/input/pictureMapping';
 import { useDisplayScreen } from '@/hooks/useDisplayScreen';
 import { useProPrompt } from '@/hooks/useProPrompt';
 
-import { DisplayNotices } from './DisplayNotices';
-import { DisplayOverlay } from './DisplayOverlay';
-import { Picture } from './Picture';
-import { getInterruption, StreamInterruption } from './StreamInterruption';
 import { InputLayer } from '../input/InputLayer';
 import { ProOffer } from '../pro/ProOffer';
 import { StylusOptions } from '../stylus/StylusOptions';
 import { Sheet } from '../ui/Sheet';
+
+import { DisplayNotices } from './DisplayNotices';
+import { DisplayOverlay } from './DisplayOverlay';
+import { Picture } from './Picture';
+import { getInterruption, StreamInterruption } from './StreamInterruption';
 
 export function DisplayScreen(): ReactElement {
   const { t } = useTranslation('display');

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useStores } from '@/providers/StoresProvider';
 
 import { Text } from '../ui/Text';
+
 import { LatencyChart } from './LatencyChart';
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {

@@ -10,6 +10,7 @@ import { CountdownBar } from '../ui/CountdownBar';
 import { FullScreenMessage } from '../ui/FullScreenMessage';
 import { IconTile } from '../ui/IconTile';
 import { Spinner } from '../ui/Spinner';
+
 import { DisconnectButton } from './DisconnectButton';
 import { UnfoldMessage } from './UnfoldMessage';
 

@@ -2,11 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { InputLayer } from './InputLayer';
 import { packPointerSamples } from '../../../dev/packPointerSamples';
 import { advanceTimers } from '../../../tests/support/launchStores';
 import { createPenSample as pen } from '../../../tests/support/pointerSamples';
 import { INPUT_LAYER_PROPS, launchProStream } from '../../../tests/support/streamingInput';
+
+import { InputLayer } from './InputLayer';
 
 // These tests render the layer alone: expo-router's testing library replaces Reanimated with a mock.
 

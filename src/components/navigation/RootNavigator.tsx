@@ -7,6 +7,7 @@ import { useRootNavigator } from '@/hooks/useRootNavigator';
 import { colors } from '@/theme/tokens';
 
 import { ApprovalSheet } from '../connect/ApprovalSheet';
+
 import { SaveFailureNotice } from './SaveFailureNotice';
 
 const SCREEN_OPTIONS = {

@@ -7,9 +7,10 @@ import { useLayout } from '@/hooks/useLayout';
 import { isDensePane, type PaneSize } from '@/hooks/usePaneSize';
 import { colors } from '@/theme/tokens';
 
-import { FeatureList } from './FeatureList';
 import { Flourish } from '../illustrations/Flourish';
 import { Text } from '../ui/Text';
+
+import { FeatureList } from './FeatureList';
 
 /** The accent, from 20% opacity to none. */
 const GLOW_COLORS = [`${colors['accent-fill']}33`, `${colors['accent-fill']}00`] as const;

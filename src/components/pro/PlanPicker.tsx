@@ -7,10 +7,11 @@ import { getYearlySavingPercent } from '@/domain/billing/yearlySaving';
 import type { PaneSize } from '@/hooks/usePaneSize';
 import type { ProScreenModel } from '@/hooks/useProScreen';
 
+import { Section } from '../ui/Section';
+
 import { PaymentSchedule } from './PaymentSchedule';
 import { PlanCard } from './PlanCard';
 import { PurchaseButton } from './PurchaseButton';
-import { Section } from '../ui/Section';
 
 interface Props {
   model: ProScreenModel;

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { usePaneSize } from '@/hooks/usePaneSize';
 import { useProScreen } from '@/hooks/useProScreen';
 
-import { FeaturePanel } from './FeaturePanel';
-import { SubscriptionPane } from './SubscriptionPane';
 import { Badge } from '../ui/Badge';
 import { Screen } from '../ui/Screen';
 import { TwoPanes } from '../ui/TwoPanes';
+
+import { FeaturePanel } from './FeaturePanel';
+import { SubscriptionPane } from './SubscriptionPane';
 
 export function ProScreen(): ReactElement {
   const { t } = useTranslation('pro');

@@ -6,6 +6,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 import { StylusSettings } from '../stylus/StylusSettings';
 import { Screen } from '../ui/Screen';
+
 import { AboutSettings } from './AboutSettings';
 import { ConnectionSettings } from './ConnectionSettings';
 import { DisplaySettings } from './DisplaySettings';

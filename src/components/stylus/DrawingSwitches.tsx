@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useStylusOptions } from '@/hooks/useStylusOptions';
 
-import { OptionSection } from './OptionSection';
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
+
+import { OptionSection } from './OptionSection';
 
 const SWITCH_NAMES = ['hoverCursor', 'palmRejection', 'localStrokePreview'] as const;
 

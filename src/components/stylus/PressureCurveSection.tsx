@@ -6,12 +6,13 @@ import { PRESSURE_CURVES } from '@/domain/storage/preferences';
 import type { PenTester } from '@/hooks/penTester';
 import { useStylusOptions } from '@/hooks/useStylusOptions';
 
-import { OptionSection } from './OptionSection';
-import { PenTestSurface } from './PenTestSurface';
-import { PressureCurvePlot } from './PressureCurvePlot';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Text } from '../ui/Text';
+
+import { OptionSection } from './OptionSection';
+import { PenTestSurface } from './PenTestSurface';
+import { PressureCurvePlot } from './PressureCurvePlot';
 
 interface Props {
   tester: PenTester;

@@ -6,16 +6,17 @@ import { useStore } from 'zustand';
 import type { PenTester } from '@/hooks/penTester';
 import { useStylusOptions } from '@/hooks/useStylusOptions';
 
+import { HoverCursor } from '../input/HoverCursor';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
+
 import { CanvasEmptyState } from './CanvasEmptyState';
 import { CanvasInk } from './CanvasInk';
 import { DotGrid } from './DotGrid';
 import { PalmNotice } from './PalmNotice';
 import { PenReadouts } from './PenReadouts';
 import { PenTestSurface } from './PenTestSurface';
-import { HoverCursor } from '../input/HoverCursor';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Section } from '../ui/Section';
 
 interface Props {
   tester: PenTester;

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useUsbSetupScreen } from '@/hooks/useUsbSetupScreen';
 
+import { Screen } from '../ui/Screen';
+
 import { UsbSteps } from './UsbSteps';
 import { UsbUpsell } from './UsbUpsell';
-import { Screen } from '../ui/Screen';
 
 export function UsbSetupScreen(): ReactElement {
   const { t } = useTranslation('usb');

@@ -5,14 +5,15 @@ import { View } from 'react-native';
 import { isDensePane, usePaneSize } from '@/hooks/usePaneSize';
 import { useUsbSteps } from '@/hooks/useUsbSteps';
 
-import { UsbCheckProgress } from './UsbCheckProgress';
-import { UsbHero } from './UsbHero';
-import { UsbStepCard } from './UsbStepCard';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { TwoPanes } from '../ui/TwoPanes';
+
+import { UsbCheckProgress } from './UsbCheckProgress';
+import { UsbHero } from './UsbHero';
+import { UsbStepCard } from './UsbStepCard';
 
 export function UsbSteps(): ReactElement {
   const { t } = useTranslation('usb');

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import { isDensePane, usePaneSize } from '@/hooks/usePaneSize';
 
-import { UsbHero } from './UsbHero';
 import { FeatureList } from '../pro/FeatureList';
 import { ProOffer } from '../pro/ProOffer';
 import { Button } from '../ui/Button';
@@ -14,6 +13,8 @@ import { IconTile } from '../ui/IconTile';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TwoPanes } from '../ui/TwoPanes';
+
+import { UsbHero } from './UsbHero';
 
 /** The locked state. A purchase in its sheet replaces it with the steps. */
 export function UsbUpsell(): ReactElement {

@@ -1,6 +1,7 @@
 import type { DeviceStatus } from '../device/types';
 import type { LocalNetwork } from '../discovery/types';
 import type { Unsubscribe } from '../events';
+
 import type { BillingService } from './types';
 
 interface TriggerSources {

@@ -1,4 +1,5 @@
 import { createEmitter, type Unsubscribe } from '../events';
+
 import { QUERY_INTERVAL_MS } from './constants';
 import type { DnsCodec } from './dns';
 import { createHostRegistry } from './hostRegistry';

@@ -1,10 +1,11 @@
+import { CELLULAR, HOTSPOT, WIFI } from '../../../tests/support/discoveryHarness';
+
 import {
   findInterfaceForAddress,
   getTransport,
   isOnLinkAddress,
   isUsableInterface,
 } from './interfaces';
-import { CELLULAR, HOTSPOT, WIFI } from '../../../tests/support/discoveryHarness';
 
 describe('isUsableInterface', () => {
   test.each([

@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { isOnLinkAddress } from './interfaces';
 import {
   createDiscoveryHarness,
   createFingerprint,
@@ -8,6 +7,8 @@ import {
   encodeReply,
   WIFI,
 } from '../../../tests/support/discoveryHarness';
+
+import { isOnLinkAddress } from './interfaces';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

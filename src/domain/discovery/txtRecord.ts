@@ -1,5 +1,6 @@
-import type { DiscoveredHost } from './types';
 import { sanitizeHostName } from '../protocol/hostName';
+
+import type { DiscoveredHost } from './types';
 
 const MAX_PROTOCOL_VERSION = 0xffff;
 

@@ -1,8 +1,9 @@
+import type { Preferences } from '../storage/preferences';
+
 import type { Deadline } from './deadline';
 import type { InputEvent, InputPhase, InputType } from './inputEvent';
 import { clampToUnit, isInsideRect, type Rect } from './pictureMapping';
 import type { PointerPosition } from './rawPointerSample';
-import type { Preferences } from '../storage/preferences';
 
 export interface InputSettings extends Pick<
   Preferences,

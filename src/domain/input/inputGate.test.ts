@@ -1,4 +1,3 @@
-import { InputGate } from './inputGate';
 import { packPointerSamples } from '../../../dev/packPointerSamples';
 import { describeEvents, FULL_SCREEN_SETTINGS } from '../../../tests/support/pipelineHarness';
 import {
@@ -7,6 +6,8 @@ import {
   createTap,
   createThreeFingerTap,
 } from '../../../tests/support/pointerSamples';
+
+import { InputGate } from './inputGate';
 
 const OPEN = { isPro: true, isStreaming: true, isInputSwitchOn: true, isCovered: false };
 const CLOSING_CHANGES = [

@@ -1,4 +1,5 @@
 import { createEmitter } from '../events';
+
 import type { InputEvent } from './inputEvent';
 import { InputPipeline } from './inputPipeline';
 

@@ -1,3 +1,5 @@
+import { DEFAULT_PREFERENCES } from '../storage/preferences';
+
 import { Deadline } from './deadline';
 import { FingerTracker } from './fingerTracker';
 import type { InputContext, InputSettings } from './inputContext';
@@ -9,7 +11,6 @@ import { PenTracker } from './penTracker';
 import { EMPTY_RECT, isSameRect } from './pictureMapping';
 import { MotionToolType, type RawPointerSample, unpackPointerSamples } from './rawPointerSample';
 import { getSampleAction } from './sampleAction';
-import { DEFAULT_PREFERENCES } from '../storage/preferences';
 
 interface PipelineListener {
   /** Called at most once per batch, release or expired deadline, and never with no events. */

@@ -1,4 +1,3 @@
-import { MotionAction, MotionToolType } from './rawPointerSample';
 import { createPipelineHarness } from '../../../tests/support/pipelineHarness';
 import {
   createFingerSample as finger,
@@ -7,6 +6,8 @@ import {
   createTap,
   getOffsetPosition,
 } from '../../../tests/support/pointerSamples';
+
+import { MotionAction, MotionToolType } from './rawPointerSample';
 
 const STROKE = ['pen begin', 'pen move', 'pen end'];
 const CANCELLED_DRAG = ['touch begin', 'touch move', 'touch cancel'];

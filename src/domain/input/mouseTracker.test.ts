@@ -1,9 +1,10 @@
-import { MotionButton } from './rawPointerSample';
 import { createPipelineHarness, LETTERBOXED } from '../../../tests/support/pipelineHarness';
 import {
   createMouseSample as mouse,
   createPenSample as pen,
 } from '../../../tests/support/pointerSamples';
+
+import { MotionButton } from './rawPointerSample';
 
 const LEFT_BUTTON = { buttonState: MotionButton.primary };
 const MIDDLE_BUTTON = { buttonState: 4 };

@@ -1,5 +1,6 @@
-import { PenMonitor } from './penMonitor';
 import { createPenEvent } from '../../../tests/support/pipelineHarness';
+
+import { PenMonitor } from './penMonitor';
 
 function getReadingAfter(events) {
   const monitor = new PenMonitor();

@@ -1,6 +1,7 @@
-import { MotionToolType } from './rawPointerSample';
 import { createPipelineHarness, LETTERBOXED } from '../../../tests/support/pipelineHarness';
 import { createPenSample as pen } from '../../../tests/support/pointerSamples';
+
+import { MotionToolType } from './rawPointerSample';
 
 const ERASER = { toolType: MotionToolType.eraser };
 

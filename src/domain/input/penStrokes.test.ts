@@ -1,6 +1,7 @@
-import { MotionButton } from './rawPointerSample';
 import { createPipelineHarness, LETTERBOXED } from '../../../tests/support/pipelineHarness';
 import { createPenSample as pen, getOffsetPosition } from '../../../tests/support/pointerSamples';
+
+import { MotionButton } from './rawPointerSample';
 
 describe('samples', () => {
   const historicalBatch = [1, 2, 3, 4].map((index) =>

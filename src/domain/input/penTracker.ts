@@ -1,3 +1,5 @@
+import type { PressureCurve } from '../storage/preferences';
+
 import type { Deadline } from './deadline';
 import { createInputEvent, type InputContext, isOnPicture } from './inputContext';
 import type { InputEvent, InputPhase } from './inputEvent';
@@ -11,7 +13,6 @@ import {
 } from './rawPointerSample';
 import type { SampleAction } from './sampleAction';
 import { convertTilt } from './tilt';
-import type { PressureCurve } from '../storage/preferences';
 
 /** Android ends hover before each contact and restarts it afterwards, so `exit` waits for either. */
 const EXIT_DELAY_MS = 50;

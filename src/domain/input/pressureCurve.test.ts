@@ -1,5 +1,6 @@
-import { applyPressureCurve, invertPressureCurve } from './pressureCurve';
 import { PRESSURE_CURVES } from '../storage/preferences';
+
+import { applyPressureCurve, invertPressureCurve } from './pressureCurve';
 
 test.each([
   ['soft', 0.1088],

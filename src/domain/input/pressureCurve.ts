@@ -1,5 +1,6 @@
-import { clampToUnit } from './pictureMapping';
 import type { PressureCurve } from '../storage/preferences';
+
+import { clampToUnit } from './pictureMapping';
 
 const EXPONENTS: Record<PressureCurve, number> = { soft: 1.6, normal: 1, firm: 0.6 };
 

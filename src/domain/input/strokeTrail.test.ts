@@ -1,5 +1,6 @@
-import { StrokeTrail, TRAIL_SEGMENT_COUNT } from './strokeTrail';
 import { createPenEvent } from '../../../tests/support/pipelineHarness';
+
+import { StrokeTrail, TRAIL_SEGMENT_COUNT } from './strokeTrail';
 
 /** Returns a trail at 1,000 ms: a stroke has moved from x = 0 to 1, and a frame was just decoded. */
 function drawStroke(fields = {}) {

@@ -1,5 +1,6 @@
-import { MAX_CHUNK_COUNT, TestDrawing } from './testDrawing';
 import { createPenEvent } from '../../../tests/support/pipelineHarness';
+
+import { MAX_CHUNK_COUNT, TestDrawing } from './testDrawing';
 
 const CANVAS_SIZE_DP = { width: 400, height: 400 };
 

@@ -1,6 +1,7 @@
+import type { VideoFrame } from '../video/types';
+
 import { createViolation } from './linkError';
 import type { FrameStart } from './videoMessages';
-import type { VideoFrame } from '../video/types';
 
 /** Joins fragments into frames. It holds at most one frame, and copies each byte at most once. */
 export class FrameAssembler {

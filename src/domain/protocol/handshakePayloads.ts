@@ -1,10 +1,11 @@
 import { hex } from '@scure/base';
 import { z } from 'zod';
 
+import { QUALITIES } from '../storage/preferences';
+
 import { PROTOCOL_VERSION } from './constants';
 import { decodeJson, encodeJson, hexKeySchema } from './json';
 import type { TabletProfile } from './types';
-import { QUALITIES } from '../storage/preferences';
 
 const hostInfoSchema = z.object({ hostName: z.string() });
 

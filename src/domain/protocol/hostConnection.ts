@@ -1,4 +1,7 @@
 import type { Emitter } from '../events';
+import type { InputEvent } from '../input/inputEvent';
+import type { VideoFrame } from '../video/types';
+
 import { Admission } from './admission';
 import { getTimeUs } from './clock';
 import { PING_INTERVAL_MS } from './constants';
@@ -13,8 +16,6 @@ import type { RecordStream } from './recordStream';
 import { StreamReader } from './streamReader';
 import type { FrameOutcome, HostLinkEvents, LinkFailure } from './types';
 import { encodeFrameAck } from './videoMessages';
-import type { InputEvent } from '../input/inputEvent';
-import type { VideoFrame } from '../video/types';
 
 /** A host that leaves this much unread is treated as lost, which bounds the send queue. */
 const MAX_PENDING_BYTE_COUNT = 1024 * 1024;

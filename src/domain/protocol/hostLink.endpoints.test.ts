@@ -1,4 +1,3 @@
-import { createHostLinkFactory } from './hostLink';
 import { nodeCrypto } from '../../../dev/nodeCrypto';
 import {
   advanceTimers,
@@ -9,6 +8,8 @@ import {
   TEST_ENDPOINT,
 } from '../../../tests/support/protocolFixtures';
 import { connectScripted, ScriptedHost } from '../../../tests/support/scriptedHost';
+
+import { createHostLinkFactory } from './hostLink';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -1,9 +1,5 @@
 import * as fc from 'fast-check';
 
-import { concatBytes } from './bytes';
-import { encodeControlMessage } from './controlMessages';
-import { encodeRecord } from './records';
-import { encodeFrame } from './videoMessages';
 import {
   advanceTimers,
   connectLink,
@@ -19,6 +15,11 @@ import {
   startScriptedStream,
   TEST_CONFIG,
 } from '../../../tests/support/scriptedHost';
+
+import { concatBytes } from './bytes';
+import { encodeControlMessage } from './controlMessages';
+import { encodeRecord } from './records';
+import { encodeFrame } from './videoMessages';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -1,4 +1,5 @@
 import { createEmitter } from '../events';
+
 import type { DialStream } from './byteStream';
 import type { CryptoPrimitives } from './cryptoPrimitives';
 import type { VerifiedConnection } from './endpointAttempt';

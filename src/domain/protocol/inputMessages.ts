@@ -1,7 +1,8 @@
+import type { InputEvent } from '../input/inputEvent';
+
 import { createDataView } from './bytes';
 import { createViolation } from './linkError';
 import { MESSAGE_TYPE_BYTES } from './messageTypes';
-import type { InputEvent } from '../input/inputEvent';
 
 /** The type byte, then the size of each event, so that a later version can append fields. */
 const HEADER_BYTE_COUNT = 2;

@@ -1,6 +1,7 @@
+import type { InputEvent } from '../input/inputEvent';
+
 import { encodeInputBatch, MAX_BATCH_EVENT_COUNT } from './inputMessages';
 import type { MessageChannel } from './messageChannel';
-import type { InputEvent } from '../input/inputEvent';
 
 /** About 1 s of pen samples. */
 const BACKPRESSURE_BYTE_COUNT = 32 * 1024;

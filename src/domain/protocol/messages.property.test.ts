@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { catchFailure, createPenEvent } from '../../../tests/support/protocolFixtures';
+
 import { concatBytes } from './bytes';
 import { FrameAssembler } from './frameAssembler';
 import { encodeInputBatch } from './inputMessages';
@@ -7,7 +9,6 @@ import { encodeJson } from './json';
 import { decodeMessage } from './messages';
 import { MESSAGE_TYPE_BYTES } from './messageTypes';
 import { encodeFrame } from './videoMessages';
-import { catchFailure, createPenEvent } from '../../../tests/support/protocolFixtures';
 
 const SEEDED = { seed: 28620, numRuns: 300 };
 

@@ -1,11 +1,12 @@
 import { hex } from '@scure/base';
 
+import { catchFailure, createPenEvent } from '../../../tests/support/protocolFixtures';
+
 import { concatBytes } from './bytes';
 import { encodeControlMessage } from './controlMessages';
 import { encodeInputBatch } from './inputMessages';
 import { decodeMessage } from './messages';
 import { encodeFrame, encodeFrameAck } from './videoMessages';
-import { catchFailure, createPenEvent } from '../../../tests/support/protocolFixtures';
 
 const NONCE = 'ab'.repeat(32);
 

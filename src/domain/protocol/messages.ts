@@ -1,9 +1,10 @@
+import type { InputEvent } from '../input/inputEvent';
+
 import { type ControlMessage, decodeControlMessage } from './controlMessages';
 import { decodeInputBatch } from './inputMessages';
 import { createViolation } from './linkError';
 import { findMessageType } from './messageTypes';
 import { decodeFrameAck, decodeFrameStart, type FrameAck, type FrameStart } from './videoMessages';
-import type { InputEvent } from '../input/inputEvent';
 
 export type Message =
   | ControlMessage

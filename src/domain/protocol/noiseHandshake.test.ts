@@ -3,11 +3,12 @@ import { TextDecoder as NodeTextDecoder } from 'node:util';
 
 import createNoiseLibrary from 'noise-c.wasm';
 
+import { nodeCrypto } from '../../../dev/nodeCrypto';
+import { catchFailure } from '../../../tests/support/protocolFixtures';
+
 import { EMPTY_BYTES } from './bytes';
 import { generateKeyPair, NoiseHandshake } from './noiseHandshake';
 import { encodePreamble } from './records';
-import { nodeCrypto } from '../../../dev/nodeCrypto';
-import { catchFailure } from '../../../tests/support/protocolFixtures';
 
 const PROLOGUE = encodePreamble(1);
 const PAYLOAD = Uint8Array.of(1, 2, 3);

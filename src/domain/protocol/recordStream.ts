@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../events';
+
 import type { ByteStream } from './byteStream';
 import { LinkError } from './linkError';
 import { encodeRecord, RecordParser } from './records';

@@ -1,9 +1,10 @@
 import { hex } from '@scure/base';
 import * as fc from 'fast-check';
 
+import { catchFailure } from '../../../tests/support/protocolFixtures';
+
 import { concatBytes } from './bytes';
 import { encodePreamble, encodeRecord, RecordParser } from './records';
-import { catchFailure } from '../../../tests/support/protocolFixtures';
 
 const SEEDED = { seed: 28620 };
 

@@ -1,9 +1,10 @@
 import type { Emitter } from '../events';
+import type { VideoFrame } from '../video/types';
+
 import { FrameAssembler } from './frameAssembler';
 import { createViolation } from './linkError';
 import type { Message } from './messages';
 import type { HostLinkEvents } from './types';
-import type { VideoFrame } from '../video/types';
 
 /** Turns the messages of an accepted session into link events. */
 export class StreamReader {

@@ -1,9 +1,10 @@
 import type { Subscribable } from '../events';
-import type { Endpoint } from './byteStream';
-import type { KeyPair } from './cryptoPrimitives';
 import type { InputEvent } from '../input/inputEvent';
 import type { Quality } from '../storage/preferences';
 import type { DecoderCapability, StreamConfig, VideoFrame } from '../video/types';
+
+import type { Endpoint } from './byteStream';
+import type { KeyPair } from './cryptoPrimitives';
 
 /** The tablet's identity and the facts that it reports in `hello`. */
 export interface TabletProfile {

@@ -1,5 +1,8 @@
 import { hex } from '@scure/base';
 
+import { nodeCrypto } from '../../../dev/nodeCrypto';
+import vectors from '../../../docs/protocol-vectors.json';
+
 import { CipherState } from './cipherState';
 import { PROTOCOL_VERSION } from './constants';
 import { encodeControlMessage } from './controlMessages';
@@ -12,8 +15,6 @@ import { NoiseHandshake } from './noiseHandshake';
 import { computeCommitment, computePairingCode } from './pairingCode';
 import { encodePreamble, encodeRecord } from './records';
 import { encodeFrameAck } from './videoMessages';
-import { nodeCrypto } from '../../../dev/nodeCrypto';
-import vectors from '../../../docs/protocol-vectors.json';
 
 function getKeyPair(peer) {
   return {

@@ -1,9 +1,10 @@
+import type { VideoFrame } from '../video/types';
+
 import { createDataView } from './bytes';
 import { MAX_FRAME_BYTE_COUNT, MAX_MESSAGE_BYTE_COUNT } from './constants';
 import { createViolation } from './linkError';
 import { MESSAGE_TYPE_BYTES } from './messageTypes';
 import type { FrameOutcome } from './types';
-import type { VideoFrame } from '../video/types';
 
 /** Byte offsets in `frameStart`, after the type byte at 0. */
 const START_OFFSETS = { frameId: 1, captureTimeUs: 5, flags: 13, byteCount: 14, fragment: 18 };

@@ -1,8 +1,9 @@
+import type { AuthenticatedHost } from '../protocol/types';
+
 import type { HostDial } from './hostDial';
 import type { Phase } from './phase';
 import { createSubscriptions } from './subscriptions';
 import type { SessionErrorCode } from './types';
-import type { AuthenticatedHost } from '../protocol/types';
 
 interface ApprovalListener {
   onPairingCode(pairingCode: string): void;

@@ -1,7 +1,8 @@
+import type { PairedHost } from '../storage/pairedHost';
+
 import { isTransientError } from './hostDial';
 import type { ConnectionStage } from './sessionConnection';
 import type { FailedSession } from './types';
-import type { PairedHost } from '../storage/pairedHost';
 
 /** From weakest to strongest. A trigger lifts the suppressions that wait for it or a weaker one. */
 const TRIGGERS = ['hostReturned', 'networkChanged', 'appOpened'] as const;

@@ -7,6 +7,7 @@ import type {
   PermissionStatus,
 } from '../discovery/types';
 import { createEmitter, type Subscribable } from '../events';
+
 import { createSubscriptions } from './subscriptions';
 
 /** About one screen of rows. Changes to a longer list are reported in batches. */

@@ -1,9 +1,10 @@
 import type { DiscoveredHost } from '../discovery/types';
 import { createEmitter, type Unsubscribe } from '../events';
-import type { SessionErrorCode } from './types';
 import type { Endpoint } from '../protocol/byteStream';
 import { DEFAULT_PORT } from '../protocol/constants';
 import type { HostLink, HostTarget } from '../protocol/types';
+
+import type { SessionErrorCode } from './types';
 
 /** The companion forwards this endpoint to itself with `adb reverse`. */
 export const USB_ENDPOINT: Endpoint = { address: '127.0.0.1', port: DEFAULT_PORT };

@@ -1,6 +1,7 @@
+import type { AuthenticatedHost, HostLink } from '../protocol/types';
+
 import type { HostDial } from './hostDial';
 import type { SessionErrorCode } from './types';
-import type { AuthenticatedHost, HostLink } from '../protocol/types';
 
 export type CloseReason = NonNullable<Parameters<HostLink['close']>[0]>;
 

@@ -1,3 +1,7 @@
+import type { DiscoveredHost } from '../discovery/types';
+import type { Endpoint } from '../protocol/byteStream';
+import { APPROVAL_TIMEOUT_MS } from '../protocol/constants';
+
 import { startApproval } from './approval';
 import { startConnectionAttempt } from './connectionAttempt';
 import { dialHost, getEndpoints, type HostDial, USB_ENDPOINT } from './hostDial';
@@ -6,9 +10,6 @@ import { describeDiscoveredHost, describeHost, type SessionContext } from './ses
 import { type AcceptedLink, startStreamSession, type StreamSession } from './streamSession';
 import type { Session, SessionErrorCode, SessionHost, StreamStatistics } from './types';
 import { startUsbProbe } from './usbProbe';
-import type { DiscoveredHost } from '../discovery/types';
-import type { Endpoint } from '../protocol/byteStream';
-import { APPROVAL_TIMEOUT_MS } from '../protocol/constants';
 
 /** A companion with another protocol version closes before it names itself. */
 const UNIDENTIFIED_USB_HOST: SessionHost = { hostId: '', hostName: '', transport: 'usb' };

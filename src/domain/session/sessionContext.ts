@@ -1,6 +1,3 @@
-import type { HostBrowser } from './hostBrowser';
-import { USB_ENDPOINT } from './hostDial';
-import type { SessionHost } from './types';
 import { getTransport } from '../discovery/interfaces';
 import type { DiscoveredHost } from '../discovery/types';
 import type { AuthenticatedHost, HostLink } from '../protocol/types';
@@ -8,6 +5,10 @@ import type { Transport } from '../storage/pairedHost';
 import type { PairedHostRepository } from '../storage/pairedHostRepository';
 import type { Preferences } from '../storage/preferences';
 import type { VideoReceiver } from '../video/videoReceiver';
+
+import type { HostBrowser } from './hostBrowser';
+import { USB_ENDPOINT } from './hostDial';
+import type { SessionHost } from './types';
 
 /** What every phase of a connection shares. */
 export interface SessionContext {

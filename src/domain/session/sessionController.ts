@@ -1,6 +1,8 @@
 import type { DeviceStatus } from '../device/types';
 import type { DiscoveredHost } from '../discovery/types';
 import { createEmitter } from '../events';
+import { PROTOCOL_VERSION } from '../protocol/constants';
+
 import { createAppVisibility } from './appVisibility';
 import { createAutoConnectPolicy } from './autoConnectPolicy';
 import { RETRY_DELAYS_MS } from './constants';
@@ -18,7 +20,6 @@ import type {
   SessionHost,
   SessionSnapshot,
 } from './types';
-import { PROTOCOL_VERSION } from '../protocol/constants';
 
 interface ControllerOptions extends SessionContext {
   device: DeviceStatus;

@@ -1,7 +1,8 @@
+import type { HostLink } from '../protocol/types';
+
 import { STATISTICS_INTERVAL_MS } from './constants';
 import type { StreamStatistics } from './types';
 import { createWeakNetworkDetector } from './weakNetworkDetector';
-import type { HostLink } from '../protocol/types';
 
 const LATENCY_HISTORY_LENGTH = 40;
 /** The frame rate is averaged over this many sampling intervals. */

@@ -1,3 +1,9 @@
+import type { InputEvent } from '../input/inputEvent';
+import type { Endpoint } from '../protocol/byteStream';
+import { SILENCE_TIMEOUT_MS } from '../protocol/constants';
+import type { AuthenticatedHost, HostLink, LinkFailure } from '../protocol/types';
+import type { StreamConfig } from '../video/types';
+
 import { PAIRING_CODE_DURATION_MS } from './constants';
 import { dialHost, type HostDial } from './hostDial';
 import type { CloseReason, DialListener, Phase } from './phase';
@@ -6,11 +12,6 @@ import { describeHost, type SessionContext } from './sessionContext';
 import { createStatisticsSampler } from './statisticsSampler';
 import { createSubscriptions } from './subscriptions';
 import type { ActiveStream, Session, SessionErrorCode, StreamStatistics } from './types';
-import type { InputEvent } from '../input/inputEvent';
-import type { Endpoint } from '../protocol/byteStream';
-import { SILENCE_TIMEOUT_MS } from '../protocol/constants';
-import type { AuthenticatedHost, HostLink, LinkFailure } from '../protocol/types';
-import type { StreamConfig } from '../video/types';
 
 /** A host that keeps dropping the link as soon as it accepts would otherwise cause a busy loop. */
 const MAX_IMMEDIATE_REDIAL_COUNT = 5;

@@ -1,9 +1,10 @@
 import { base64, hex } from '@scure/base';
 
-import { ensureDeviceIdentity, readStoredIdentity } from './deviceIdentity';
-import { createRecordStorage } from './recordStorage';
 import { FakeStorage } from '../../../dev/fakeStorage';
 import { nodeCrypto } from '../../../dev/nodeCrypto';
+
+import { ensureDeviceIdentity, readStoredIdentity } from './deviceIdentity';
+import { createRecordStorage } from './recordStorage';
 
 let storage;
 let keyStore;

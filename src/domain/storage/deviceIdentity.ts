@@ -1,11 +1,12 @@
 import { base64 } from '@scure/base';
 import { z } from 'zod';
 
+import { KEY_BYTE_COUNT } from '../protocol/constants';
+import type { CryptoPrimitives, KeyPair } from '../protocol/cryptoPrimitives';
+
 import { decodeStoredKey } from './storedKey';
 import { type KeyStore, type RecordStorage, StorageError } from './types';
 import { tryWrite } from './updateQueue';
-import { KEY_BYTE_COUNT } from '../protocol/constants';
-import type { CryptoPrimitives, KeyPair } from '../protocol/cryptoPrimitives';
 
 const IDENTITY_KEY = 'deviceIdentity';
 const PRIVATE_KEY_ALIAS = 'sparepane.identityKey';

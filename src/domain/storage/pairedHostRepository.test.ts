@@ -1,8 +1,9 @@
-import { loadPairedHostRepository } from './pairedHostRepository';
-import { createRecordStorage } from './recordStorage';
 import { FakeStorage } from '../../../dev/fakeStorage';
 import { nodeCrypto } from '../../../dev/nodeCrypto';
 import { computeFingerprint } from '../protocol/fingerprint';
+
+import { loadPairedHostRepository } from './pairedHostRepository';
+import { createRecordStorage } from './recordStorage';
 
 function createHost(hostName, keyByte) {
   const publicKey = new Uint8Array(32).fill(keyByte);

@@ -1,14 +1,15 @@
 import { base64 } from '@scure/base';
 
 import { createEmitter, type Subscribable } from '../events';
+import type { CryptoPrimitives } from '../protocol/cryptoPrimitives';
+import { computeFingerprint } from '../protocol/fingerprint';
+import type { AuthenticatedHost } from '../protocol/types';
+
 import { parseDisplayName } from './displayName';
 import { type PairedHost, pairedHostSchema, type Transport } from './pairedHost';
 import { decodeStoredKey } from './storedKey';
 import type { RecordStorage } from './types';
 import { createUpdateQueue } from './updateQueue';
-import type { CryptoPrimitives } from '../protocol/cryptoPrimitives';
-import { computeFingerprint } from '../protocol/fingerprint';
-import type { AuthenticatedHost } from '../protocol/types';
 
 const KEY_PREFIX = 'pairedHost/';
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { createRecordStorage } from './recordStorage';
 import { FakeStorage } from '../../../dev/fakeStorage';
+
+import { createRecordStorage } from './recordStorage';
 
 const schema = z.object({ count: z.number() });
 

@@ -1,5 +1,6 @@
-import { findBlockingStep, getUsbSteps } from './usbSteps';
 import type { UsbStatus } from '../device/types';
+
+import { findBlockingStep, getUsbSteps } from './usbSteps';
 
 const NOTHING_DONE: UsbStatus = {
   apiLevel: 36,

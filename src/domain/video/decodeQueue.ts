@@ -1,5 +1,6 @@
-import type { VideoFrame } from './types';
 import type { FrameOutcome } from '../protocol/types';
+
+import type { VideoFrame } from './types';
 
 /** After this long without output, the frames in the decoder are acknowledged as `pending`. */
 const OUTPUT_TIMEOUT_MS = 100;

@@ -1,8 +1,9 @@
 import type { Unsubscribe } from '../events';
+import type { HostLink } from '../protocol/types';
+
 import { DecodeQueue } from './decodeQueue';
 import { KeyFrameRequester } from './keyFrameRequester';
 import type { StreamConfig, VideoDecoder, VideoFrame } from './types';
-import type { HostLink } from '../protocol/types';
 
 const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
 /** A decoder that accepts no frame, and has produced none for this long, is restarted. */

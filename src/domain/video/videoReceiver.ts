@@ -1,4 +1,5 @@
 import { createEmitter, type Subscribable } from '../events';
+
 import { DecoderFeed, type VideoLink } from './decoderFeed';
 import type { VideoDecoder } from './types';
 

@@ -2,10 +2,11 @@ import type { Endpoint } from '@/domain/protocol/byteStream';
 import { createHostLinkFactory } from '@/domain/protocol/hostLink';
 import type { StreamConfig, VideoFrame } from '@/domain/video/types';
 
-import type { CleanupScope } from './managedProcess';
 import { dialNodeStream } from '../../../dev/network/nodeStream';
 import { nodeCrypto } from '../../../dev/nodeCrypto';
 import { createTabletProfile } from '../../support/protocolFixtures';
+
+import type { CleanupScope } from './managedProcess';
 
 const DISPLAY = { widthPx: 1280, heightPx: 800, densityDpi: 160, refreshRateHz: 60 };
 

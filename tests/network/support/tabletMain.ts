@@ -6,12 +6,13 @@ import type { HostLinkFactory } from '@/domain/protocol/types';
 import { dnsCodec } from '@/services/dnsCodec';
 import { loadStores } from '@/stores/loadStores';
 
-import type { TabletCommand, TabletEventData } from './tablet';
 import { FakeVideoDecoder } from '../../../dev/fakeVideoDecoder';
 import { nodeLocalNetwork } from '../../../dev/network/nodeLocalNetwork';
 import { dialNodeStream } from '../../../dev/network/nodeStream';
 import { nodeCrypto } from '../../../dev/nodeCrypto';
 import { createSimulation } from '../../../dev/simulation';
+
+import type { TabletCommand, TabletEventData } from './tablet';
 
 function reportEvent(event: TabletEventData): void {
   process.send!({ ...event, timeMs: Date.now() });

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { PermissionStatus } from '@/domain/discovery/types';
-import type { Session } from '@/domain/session/types';
+import type { FailedSession } from '@/domain/session/types';
 import { useStores } from '@/providers/StoresProvider';
 
 import { useHostList } from './useHostList';
@@ -14,12 +14,10 @@ const EMPTY_STATE_DELAY_MS = 3000;
 export type ConnectView =
   'list' | 'searching' | 'empty' | 'noNetwork' | 'permissionRequest' | 'permissionDenied';
 
-export type SessionFailure = Extract<Session, { state: 'failed' }>;
-
 interface ConnectScreenModel {
   view: ConnectView;
   rows: HostRowModel[];
-  failure: SessionFailure | null;
+  failure: FailedSession | null;
   isFolded: boolean;
   connectToHost(hostId: string): void;
   cancelConnection(): void;

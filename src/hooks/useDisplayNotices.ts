@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import type { ActiveSession } from '@/domain/session/types';
 import { useStores } from '@/providers/StoresProvider';
-
-import type { StreamSession } from './useDisplayScreen';
 
 type Advice = 'inputNotPermitted' | 'rotate' | 'tip';
 
@@ -15,7 +14,7 @@ interface DisplayNoticesModel {
   dismissAdvice(advice: Advice): void;
 }
 
-export function useDisplayNotices(stream: StreamSession, isPortrait: boolean): DisplayNoticesModel {
+export function useDisplayNotices(stream: ActiveSession, isPortrait: boolean): DisplayNoticesModel {
   const stores = useStores();
   const isNetworkWeak = useStore(stores.session, (state) => !!state.statistics?.isNetworkWeak);
   const isPro = useStore(stores.entitlement, (state) => state.isPro);

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { Session } from '@/domain/session/types';
+import { isActiveSession } from '@/domain/session/sessionStates';
+import type { ActiveSession } from '@/domain/session/types';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStores } from '@/providers/StoresProvider';
 
@@ -9,14 +10,12 @@ import { useAutoHide } from './useAutoHide';
 
 const OVERLAY_TIMEOUT_MS = 6000;
 
-export type StreamSession = Extract<Session, { state: 'streaming' | 'reconnecting' }>;
-
 /** What is open over the picture. While anything is, no input reaches the Mac. */
 type DisplayPanel = 'overlay' | 'stylus' | 'pro';
 
 interface DisplayScreenModel {
   /** Null for the moment between the end of a stream and the change of route. */
-  stream: StreamSession | null;
+  stream: ActiveSession | null;
   isFolded: boolean;
   panel: DisplayPanel | null;
   setPanel(panel: DisplayPanel | null): void;
@@ -45,7 +44,7 @@ export function useDisplayScreen(): DisplayScreenModel {
   const { systemUi } = useServices();
   const { session: sessionStore, sessionController } = useStores();
   const stream = useStore(sessionStore, ({ session }) =>
-    session.state === 'streaming' || session.state === 'reconnecting' ? session : null,
+    isActiveSession(session) ? session : null,
   );
   const isFolded = useStore(sessionStore, (state) => state.isFolded);
   const [panel, setPanel] = useState<DisplayPanel | null>(null);

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
+import type { FailedSession } from '@/domain/session/types';
 import type { PairedHost } from '@/domain/storage/pairedHost';
 import { useStores } from '@/providers/StoresProvider';
 
-import type { SessionFailure } from './useConnectScreen';
 import { useUsbShortcut } from './useUsbShortcut';
 
 /** An action is null where it cannot help with the failure. */
@@ -15,7 +15,7 @@ interface FailureActions {
   dismiss(): void;
 }
 
-export function useFailureActions(failure: SessionFailure): FailureActions {
+export function useFailureActions(failure: FailedSession): FailureActions {
   const { hostId, transport, conflictingHostId } = failure;
   const { discoveredHosts, pairedHosts, sessionController } = useStores();
   const { connectOrOpenSetup } = useUsbShortcut();

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { DiscoveredHost } from '@/domain/discovery/types';
+import { isPendingSession } from '@/domain/session/sessionStates';
 import type { Session } from '@/domain/session/types';
 import type { PairedHost } from '@/domain/storage/pairedHost';
 import { useStores } from '@/providers/StoresProvider';
@@ -50,8 +51,7 @@ function buildHostRows(
     buildRow(host.fingerprint, host.hostName, host.addresses[0]),
   );
   // A host that is being dialed keeps its row, and its Cancel button, without a discovery reply.
-  const isDialing = session.state === 'connecting' || session.state === 'awaitingApproval';
-  if (isDialing && !rows.some(({ hostId }) => hostId === session.hostId)) {
+  if (isPendingSession(session) && !rows.some(({ hostId }) => hostId === session.hostId)) {
     rows.push(buildRow(session.hostId, session.hostName));
   }
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { isActiveSession } from '@/domain/session/sessionStates';
 import type { Session } from '@/domain/session/types';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStores } from '@/providers/StoresProvider';
@@ -16,10 +17,7 @@ interface RootNavigatorModel {
 export function useRootNavigator(): RootNavigatorModel {
   const { systemUi } = useServices();
   const { preferences, session: sessionStore, sessionController } = useStores();
-  const hasStream = useStore(
-    sessionStore,
-    ({ session }) => session.state === 'streaming' || session.state === 'reconnecting',
-  );
+  const hasStream = useStore(sessionStore, ({ session }) => isActiveSession(session));
   const approval = useStore(sessionStore, ({ session }) =>
     session.state === 'awaitingApproval' ? session : null,
   );

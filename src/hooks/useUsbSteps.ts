@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { isPendingSession } from '@/domain/session/sessionStates';
 import { findBlockingStep, getUsbSteps, type UsbStep, type UsbStepId } from '@/domain/usb/usbSteps';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStores } from '@/providers/StoresProvider';
@@ -22,9 +23,7 @@ export function useUsbSteps(): UsbStepsModel {
   const { systemUi } = useServices();
   const isLinkUp = useStore(
     useStores().session,
-    ({ session }) =>
-      (session.state === 'connecting' || session.state === 'awaitingApproval') &&
-      session.transport === 'usb',
+    ({ session }) => isPendingSession(session) && session.transport === 'usb',
   );
   const steps = getUsbSteps(useUsbStatus(), isLinkUp);
   const controls = useUsbCheck();

@@ -1,3 +1,4 @@
+import { isActiveSession } from '@/domain/session/sessionStates';
 import { loadStores } from '@/stores/loadStores';
 import type { Stores } from '@/stores/types';
 
@@ -54,7 +55,7 @@ export async function launchStores(simulation: TestSimulation) {
   // As in the app, Display covers Connect while there is a stream.
   let hadStream = false;
   stores.session.subscribe(({ session }) => {
-    const hasStream = session.state === 'streaming' || session.state === 'reconnecting';
+    const hasStream = isActiveSession(session);
     if (hasStream !== hadStream) void Promise.resolve().then(() => setConnectInFront(!hasStream));
     hadStream = hasStream;
   });

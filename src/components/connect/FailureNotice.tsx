@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SessionErrorCode } from '@/domain/session/types';
-import type { SessionFailure } from '@/hooks/useConnectScreen';
+import type { FailedSession, SessionErrorCode } from '@/domain/session/types';
 import { useFailureActions } from '@/hooks/useFailureActions';
 
 import { ForgetDialog } from '../devices/ForgetDialog';
@@ -26,7 +25,7 @@ const APPEARANCES: Record<SessionErrorCode, { icon: IconName; tone: Tone }> = {
 };
 
 interface Props {
-  failure: SessionFailure;
+  failure: FailedSession;
   onHotspotHelp(): void;
 }
 

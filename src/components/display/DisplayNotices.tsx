@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ActiveSession } from '@/domain/session/types';
 import { useDisplayNotices } from '@/hooks/useDisplayNotices';
-import type { StreamSession } from '@/hooks/useDisplayScreen';
 import type { ProPromptKind } from '@/hooks/useProPrompt';
 
 import { PairingCode } from '../connect/PairingCode';
@@ -19,7 +19,7 @@ const ADVICE_APPEARANCES = {
 } as const;
 
 interface Props {
-  stream: StreamSession;
+  stream: ActiveSession;
   /** True while a message covers the picture. Only the pairing code shows above it. */
   isInterrupted: boolean;
   isPortrait: boolean;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { StreamSession } from '@/hooks/useDisplayScreen';
+import type { ActiveSession } from '@/domain/session/types';
 
 import { Button } from '../ui/Button';
 import { Entrance } from '../ui/Entrance';
@@ -23,7 +23,7 @@ const TRANSPORT_ICONS = { wifi: 'wifi', hotspot: 'radio-outline', usb: 'flash' }
 const CONTROLS_BASIS_DP = 480;
 
 interface Props {
-  stream: StreamSession;
+  stream: ActiveSession;
   isInputSwitchOn: boolean;
   onInputSwitchChange(isOn: boolean): void;
   onOpenStylus(): void;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { ActiveSession } from '@/domain/session/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { StreamSession } from '@/hooks/useDisplayScreen';
 import { useServices } from '@/providers/ServicesProvider';
 
 interface Props {
-  stream: StreamSession;
+  stream: ActiveSession;
   /** Null until the stream's size is known. The surface then fills the screen. */
   rectDp: { x: number; y: number; width: number; height: number } | null;
   /** For screen readers, which keep the three-finger tap for themselves. */

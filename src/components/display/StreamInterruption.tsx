@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SILENCE_TIMEOUT_MS } from '@/domain/protocol/constants';
-import type { StreamSession } from '@/hooks/useDisplayScreen';
+import type { ActiveSession } from '@/domain/session/types';
 
 import { Backdrop } from '../ui/Backdrop';
 import { CountdownBar } from '../ui/CountdownBar';
@@ -17,7 +17,7 @@ import { UnfoldMessage } from './UnfoldMessage';
 type Interruption = 'folded' | 'reconnecting' | 'captureNotPermitted' | 'waiting';
 
 /** Returns why there is no live picture, or null if there is one. */
-export function getInterruption(stream: StreamSession, isFolded: boolean): Interruption | null {
+export function getInterruption(stream: ActiveSession, isFolded: boolean): Interruption | null {
   if (isFolded) return 'folded';
   if (stream.state === 'reconnecting') return 'reconnecting';
   if (!stream.hostStatus.isCapturePermitted) return 'captureNotPermitted';
@@ -26,7 +26,7 @@ export function getInterruption(stream: StreamSession, isFolded: boolean): Inter
 
 interface Props {
   kind: Interruption;
-  stream: StreamSession;
+  stream: ActiveSession;
   onDisconnect(): void;
 }
 

@@ -8,13 +8,17 @@ import { dialHost, getEndpoints, type HostDial, USB_ENDPOINT } from './hostDial'
 import type { CloseReason, Phase } from './phase';
 import { describeDiscoveredHost, describeHost, type SessionContext } from './sessionContext';
 import { type AcceptedLink, startStreamSession, type StreamSession } from './streamSession';
-import type { Session, SessionErrorCode, SessionHost, StreamStatistics } from './types';
+import type {
+  ActiveSession,
+  PendingSession,
+  SessionErrorCode,
+  SessionHost,
+  StreamStatistics,
+} from './types';
 import { startUsbProbe } from './usbProbe';
 
 /** A companion with another protocol version closes before it names itself. */
 const UNIDENTIFIED_USB_HOST: SessionHost = { hostId: '', hostName: '', transport: 'usb' };
-
-type PendingSession = Extract<Session, { state: 'connecting' | 'awaitingApproval' }>;
 
 /** `pairing` lasts from the host's commitment until its approval. */
 export type ConnectionStage = 'dialing' | 'pairing' | 'streaming';
@@ -36,7 +40,7 @@ export interface SessionConnection {
   readonly statistics: StreamStatistics | null;
   readonly stage: ConnectionStage;
   /** Null while a USB probe has no answer. */
-  getSession(): PendingSession | ReturnType<StreamSession['getSession']> | null;
+  getSession(): PendingSession | ActiveSession | null;
   connect(host: DiscoveredHost, retryDelaysMs: readonly number[]): void;
   /** Resolves to whether a host answered before `signal` aborted or `close` was called. */
   probeUsb(signal: AbortSignal): Promise<boolean>;

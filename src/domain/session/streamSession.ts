@@ -11,7 +11,7 @@ import { startReconnection } from './reconnection';
 import { describeHost, type SessionContext } from './sessionContext';
 import { createStatisticsSampler } from './statisticsSampler';
 import { createSubscriptions } from './subscriptions';
-import type { ActiveStream, Session, SessionErrorCode, StreamStatistics } from './types';
+import type { ActiveSession, ActiveStream, SessionErrorCode, StreamStatistics } from './types';
 
 /** A host that keeps dropping the link as soon as it accepts would otherwise cause a busy loop. */
 const MAX_IMMEDIATE_REDIAL_COUNT = 5;
@@ -31,7 +31,7 @@ interface StreamListener extends Omit<DialListener, 'onAccepted'> {
 }
 
 export interface StreamSession extends Phase {
-  getSession(): Extract<Session, { state: 'streaming' | 'reconnecting' }>;
+  getSession(): ActiveSession;
   sendInput(events: readonly InputEvent[]): void;
   /** Suspending uses no timer. Resuming starts a reconnection with a full timeout. */
   setSuspended(isSuspended: boolean): void;

@@ -51,6 +51,12 @@ export type Session =
       conflictingHostId: string | null;
     } & SessionHost);
 
+/** A host is being dialed, or has yet to approve the tablet. */
+export type PendingSession = Extract<Session, { state: 'connecting' | 'awaitingApproval' }>;
+
+/** There is a stream, whether or not its link is up. */
+export type ActiveSession = Extract<Session, { state: 'streaming' | 'reconnecting' }>;
+
 export type FailedSession = Extract<Session, { state: 'failed' }>;
 
 export interface SessionSnapshot {

@@ -7,7 +7,7 @@ import { useDisplayScreen } from '@/hooks/useDisplayScreen';
 import { useProPrompt } from '@/hooks/useProPrompt';
 
 import { InputLayer } from '../input/InputLayer';
-import { ProOffer } from '../pro/ProOffer';
+import { ProSheet } from '../pro/ProSheet';
 import { StylusOptions } from '../stylus/StylusOptions';
 import { Sheet } from '../ui/Sheet';
 
@@ -86,11 +86,7 @@ export function DisplayScreen(): ReactElement {
         </Sheet>
       )}
       {/* Stays open through an interruption, because the store's own screen causes one. */}
-      {panel === 'pro' && (
-        <Sheet title={t('proSheetTitle')} maxWidthDp={960} onClose={closePanel}>
-          <ProOffer />
-        </Sheet>
-      )}
+      {panel === 'pro' && <ProSheet onClose={closePanel} />}
     </View>
   );
 }

@@ -6,11 +6,10 @@ import { useLayout } from '@/hooks/useLayout';
 import { isDensePane, usePaneSize } from '@/hooks/usePaneSize';
 
 import { FeatureList } from '../pro/FeatureList';
-import { ProOffer } from '../pro/ProOffer';
+import { ProSheet } from '../pro/ProSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TwoPanes } from '../ui/TwoPanes';
 
@@ -50,15 +49,7 @@ export function UsbUpsell(): ReactElement {
           onPress={() => setIsOfferOpen(true)}
         />
       </TwoPanes>
-      {isOfferOpen && (
-        <Sheet
-          title={t('locked.sheetTitle')}
-          maxWidthDp={960}
-          onClose={() => setIsOfferOpen(false)}
-        >
-          <ProOffer />
-        </Sheet>
-      )}
+      {isOfferOpen && <ProSheet onClose={() => setIsOfferOpen(false)} />}
     </>
   );
 }

@@ -23,6 +23,6 @@ export default {
   theme: {
     colors: { ...colors, black: '#000000', transparent: 'transparent' },
     spacing: createSpacingScale(),
-    borderRadius: { ...Object.fromEntries(radiusEntries), none: '0px', full: '9999px' },
+    borderRadius: { ...Object.fromEntries(radiusEntries), full: '9999px' },
   },
 } satisfies Config;

@@ -8,6 +8,9 @@ import type {
 } from '@/domain/video/types';
 
 const INPUT_QUEUE_CAPACITY = 16;
+const CAPABILITIES: DecoderCapability[] = [
+  { codec: 'h264', maxWidthPx: 4096, maxHeightPx: 4096, maxPixelsPerSecond: 3840 * 2160 * 60 },
+];
 
 /** Outputs frames in order without looking at their bytes. It starts without a surface. */
 export class FakeVideoDecoder implements VideoDecoder {
@@ -18,9 +21,6 @@ export class FakeVideoDecoder implements VideoDecoder {
   config: StreamConfig | null = null;
   readonly decodedFrames: VideoFrame[] = [];
 
-  private capabilities: DecoderCapability[] = [
-    { codec: 'h264', maxWidthPx: 4096, maxHeightPx: 4096, maxPixelsPerSecond: 3840 * 2160 * 60 },
-  ];
   private decodeTimeMs = 0;
   private heldFrameCount = 0;
   private isFailing = false;
@@ -29,7 +29,7 @@ export class FakeVideoDecoder implements VideoDecoder {
   private frameInProgress: VideoFrame | null = null;
 
   getCapabilities(): Promise<DecoderCapability[]> {
-    return Promise.resolve(this.capabilities);
+    return Promise.resolve(CAPABILITIES);
   }
 
   configure(config: StreamConfig): void {
@@ -58,10 +58,6 @@ export class FakeVideoDecoder implements VideoDecoder {
     this.hasSurface = hasSurface;
     this.dropQueuedFrames();
     this.emitter.emit('surfaceChanged', hasSurface);
-  }
-
-  setCapabilities(capabilities: DecoderCapability[]): void {
-    this.capabilities = capabilities;
   }
 
   /** Frames are decoded one at a time. 0 decodes in a microtask. */

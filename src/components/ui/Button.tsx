@@ -11,7 +11,6 @@ const VARIANTS = {
   primary: { className: 'bg-accent-fill', color: 'on-accent' },
   secondary: { className: 'bg-control', color: 'primary' },
   destructive: { className: 'bg-error-tint', color: 'error' },
-  plain: { className: 'bg-transparent', color: 'accent' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
 interface Props {

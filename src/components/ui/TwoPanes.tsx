@@ -8,7 +8,7 @@ interface Props {
   hero: ReactNode;
   /** Turning true scrolls the right pane to its top, where the alert is. */
   hasAlert?: boolean;
-  /** The right pane. A child with `mt-auto` sits at its bottom. */
+  /** The right pane, or the bottom one when stacked. */
   children: ReactNode;
 }
 

@@ -5,7 +5,7 @@ import type { PermissionStatus } from '@/domain/discovery/types';
 import type { FailedSession } from '@/domain/session/types';
 import { useStores } from '@/providers/StoresProvider';
 
-import { useHostList } from './useHostList';
+import { useDiscoveryWhileFocused } from './useDiscoveryWhileFocused';
 import { type HostRowModel, useHostRows } from './useHostRows';
 
 /** Long enough for two discovery queries to be answered. */
@@ -48,7 +48,7 @@ function useHasSearchTimedOut(isSearching: boolean): boolean {
 }
 
 export function useConnectScreen(): ConnectScreenModel {
-  useHostList('connect');
+  useDiscoveryWhileFocused('connect');
   const { discoveredHosts, session: sessionStore, sessionController } = useStores();
   const { permissionStatus, hasNetwork, requestPermission } = useStore(discoveredHosts);
   const failure = useStore(sessionStore, ({ session }) =>

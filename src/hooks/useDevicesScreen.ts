@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { PairedHost } from '@/domain/storage/pairedHost';
 import { useStores } from '@/providers/StoresProvider';
 
-import { useHostList } from './useHostList';
+import { useDiscoveryWhileFocused } from './useDiscoveryWhileFocused';
 
 interface DevicesScreenModel {
   hosts: PairedHost[];
@@ -12,7 +12,7 @@ interface DevicesScreenModel {
 }
 
 export function useDevicesScreen(): DevicesScreenModel {
-  useHostList('devices');
+  useDiscoveryWhileFocused('devices');
   const stores = useStores();
   const { hosts, setAutoConnect } = useStore(stores.pairedHosts);
   const discoveredHosts = useStore(stores.discoveredHosts, (state) => state.hosts);

@@ -10,7 +10,7 @@ interface DisplayNoticesModel {
   isNetworkWeak: boolean;
   /** The most urgent advice that has not been dismissed. One shows at a time. */
   advice: Advice | undefined;
-  /** Hides `advice` for this stream, and the first-use tip for good. */
+  /** Hides `advice` for this stream, and the first-use tip permanently. */
   dismissAdvice(advice: Advice): void;
 }
 

@@ -55,7 +55,8 @@ export function useDisplayScreen(): DisplayScreenModel {
     setPanel(null),
   );
   useEffect(
-    () => systemUi.interceptBack(() => setPanel((open) => (open === null ? 'overlay' : null))),
+    () =>
+      systemUi.interceptBack(() => setPanel((current) => (current === null ? 'overlay' : null))),
     [systemUi],
   );
 

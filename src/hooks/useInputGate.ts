@@ -11,7 +11,7 @@ export interface InputGateOptions {
   /** Null before a picture. */
   pictureRectDp: Rect | null;
   isInputSwitchOn: boolean;
-  /** The overlay or a sheet is open. */
+  /** The overlay, a sheet or an interruption message covers the picture. */
   isCovered: boolean;
   /** A three-finger tap or an edge swipe. */
   onOverlayGesture(): void;

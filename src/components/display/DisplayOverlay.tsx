@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 
 import { DisconnectButton } from './DisconnectButton';
 import { InputSwitch } from './InputSwitch';
-import { StreamFigures } from './StreamFigures';
+import { StreamReadouts } from './StreamReadouts';
 
 const TRANSPORT_ICONS = { wifi: 'wifi', hotspot: 'radio-outline', usb: 'flash' } as const;
 
@@ -71,7 +71,7 @@ export function DisplayOverlay({
                   : transportName}
               </Text>
             </View>
-            <StreamFigures />
+            <StreamReadouts />
           </View>
           <View
             className="shrink grow flex-row items-center gap-3"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Rect } from '@/domain/input/pictureMapping';
 import type { ActiveSession } from '@/domain/session/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/providers/ServicesProvider';
@@ -9,7 +10,7 @@ import { useServices } from '@/providers/ServicesProvider';
 interface Props {
   stream: ActiveSession;
   /** Null until the stream's size is known. The surface then fills the screen. */
-  rectDp: { x: number; y: number; width: number; height: number } | null;
+  rectDp: Rect | null;
   /** For screen readers, which keep the three-finger tap for themselves. */
   onShowControls(): void;
 }

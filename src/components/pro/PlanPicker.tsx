@@ -25,7 +25,7 @@ export function PlanPicker({ model, plans, trialEndsAt, size }: Props): ReactEle
   const { status, isPro, currentProductId, selectedProductId, feedback } = model;
   const savingPercent = getYearlySavingPercent(plans);
   const selectedPlan = plans.find(({ productId }) => productId === selectedProductId);
-  const hasSpareRoom = size !== 'small' && feedback === null;
+  const hasExtraHeight = size !== 'small' && feedback === null;
   const hasWideCards = size === 'extraLarge';
   const label = t(isPro ? 'plans.change' : 'plans.choose');
   return (
@@ -49,7 +49,7 @@ export function PlanPicker({ model, plans, trialEndsAt, size }: Props): ReactEle
           ))}
         </View>
       </Section>
-      {selectedPlan && hasSpareRoom && status === 'free' && (
+      {selectedPlan && hasExtraHeight && status === 'free' && (
         <PaymentSchedule plan={selectedPlan} trialEndsAt={trialEndsAt} />
       )}
       {selectedPlan && (
@@ -57,7 +57,7 @@ export function PlanPicker({ model, plans, trialEndsAt, size }: Props): ReactEle
           plan={selectedPlan}
           currentProductId={currentProductId}
           requests={model}
-          hasSpareRoom={hasSpareRoom}
+          hasExtraHeight={hasExtraHeight}
         />
       )}
     </>

@@ -13,7 +13,7 @@ interface Props {
   currentProductId: ProductId | null;
   requests: BillingRequests;
   /** False omits the disabled button of the current plan. */
-  hasSpareRoom: boolean;
+  hasExtraHeight: boolean;
 }
 
 /** The main action for `plan`, with its renewal terms. */
@@ -21,7 +21,7 @@ export function PurchaseButton({
   plan,
   currentProductId,
   requests,
-  hasSpareRoom,
+  hasExtraHeight,
 }: Props): ReactElement {
   const { t } = useTranslation('pro');
   const { productId, localizedPrice, trialEligible } = plan;
@@ -38,7 +38,7 @@ export function PurchaseButton({
 
   return (
     <View className="gap-2">
-      {(!isCurrent || hasSpareRoom) && (
+      {(!isCurrent || hasExtraHeight) && (
         <Button
           label={getLabel()}
           variant={isCurrent ? 'secondary' : 'primary'}

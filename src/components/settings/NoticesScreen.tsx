@@ -17,7 +17,7 @@ type PackageNotice = (typeof notices)[number];
 export function NoticesScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { isCompact } = useLayout();
-  const [openNotice, setOpenNotice] = useState<PackageNotice | null>(null);
+  const [selectedNotice, setSelectedNotice] = useState<PackageNotice | null>(null);
   return (
     <Screen
       title={t('notices.title')}
@@ -32,7 +32,7 @@ export function NoticesScreen(): ReactElement {
           >
             <Pressable
               role="button"
-              onPress={() => setOpenNotice(notice)}
+              onPress={() => setSelectedNotice(notice)}
               className="grow flex-row items-center gap-3 rounded-card border border-border bg-card px-5 py-3 active:opacity-70"
             >
               <TitledText title={notice.name} description={t('notices.package', notice)} />
@@ -41,10 +41,10 @@ export function NoticesScreen(): ReactElement {
           </View>
         ))}
       </ScrollView>
-      {openNotice && (
-        <Sheet title={openNotice.name} maxWidthDp={720} onClose={() => setOpenNotice(null)}>
+      {selectedNotice && (
+        <Sheet title={selectedNotice.name} maxWidthDp={720} onClose={() => setSelectedNotice(null)}>
           <Text variant="caption" color="secondary" selectable>
-            {openNotice.text || t('notices.noText', openNotice)}
+            {selectedNotice.text || t('notices.noText', selectedNotice)}
           </Text>
         </Sheet>
       )}

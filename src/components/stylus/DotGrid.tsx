@@ -13,7 +13,7 @@ function listDotOffsets(lengthDp: number): number[] {
   return Array.from({ length: dotCount }, (_, index) => firstOffsetDp + index * DOT_SPACING_DP);
 }
 
-/** The canvas's paper. It is painted once per size. */
+/** The canvas's background. It is painted once per size. */
 export const DotGrid = memo(function DotGrid({ size }: { size: Size }): ReactElement {
   const path = listDotOffsets(size.height)
     .flatMap((y) => listDotOffsets(size.width).map((x) => `M${x - 1} ${y - 1}h2v2h-2Z`))

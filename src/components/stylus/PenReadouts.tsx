@@ -22,22 +22,22 @@ export function PenReadouts({ tester }: { tester: PenTester }): ReactElement {
       : t(`readouts.${unit}`, { value: Math.round(value) });
   }
 
-  // Fixed shares of the row, so that a changing value never moves its neighbors.
+  // Fixed widths, so that a changing value never moves its neighbors.
   const readouts = [
     {
       name: 'pressure',
-      share: '23%',
+      columnWidth: '23%',
       value: formatValue('percent', (reading.pressure ?? 0) * 100),
     },
-    { name: 'tilt', share: '18%', value: formatValue('degrees', reading.leanDeg) },
-    { name: 'pen', share: '31%', value: t(`readouts.states.${reading.state}`) },
-    { name: 'sampleRate', share: '27%', value: formatValue('hertz', reading.sampleRateHz) },
+    { name: 'tilt', columnWidth: '18%', value: formatValue('degrees', reading.leanDeg) },
+    { name: 'pen', columnWidth: '31%', value: t(`readouts.states.${reading.state}`) },
+    { name: 'sampleRate', columnWidth: '27%', value: formatValue('hertz', reading.sampleRateHz) },
   ] as const;
   const isOneRow = canvasWidthDp >= ONE_ROW_WIDTH_DP * fontScale;
   return (
     <View className="flex-row flex-wrap gap-y-2 py-3.5 pl-5">
-      {readouts.map(({ name, share, value }) => (
-        <View key={name} accessible style={{ width: isOneRow ? share : '49%' }}>
+      {readouts.map(({ name, columnWidth, value }) => (
+        <View key={name} accessible style={{ width: isOneRow ? columnWidth : '49%' }}>
           <Text variant="subheading" isTabular numberOfLines={1}>
             {value}
           </Text>

@@ -22,7 +22,7 @@ const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 interface Props extends Omit<TextProps, 'style'> {
   variant?: keyof typeof VARIANT_STYLES;
   color?: ColorName;
-  /** Gives digits one width, so that a live figure does not jitter. */
+  /** Gives digits one width, so that a changing number does not jitter. */
   isTabular?: boolean;
 }
 

@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 
 import { LatencyChart } from './LatencyChart';
 
-function Figure({ value, label }: { value: string; label: string }): ReactElement {
+function Readout({ value, label }: { value: string; label: string }): ReactElement {
   return (
     <View accessible className="min-w-18">
       <Text variant="subheading" isTabular>
@@ -23,13 +23,13 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
 }
 
 /** The only subscriber to the full statistics, so they cause renders only while the overlay is open. */
-export function StreamFigures(): ReactElement {
+export function StreamReadouts(): ReactElement {
   const { t } = useTranslation('display');
   const statistics = useStore(useStores().session, (state) => state.statistics);
   const unmeasured = t('overlay.unmeasured');
   return (
     <View className="flex-row items-center gap-4 border-l border-border pl-5">
-      <Figure
+      <Readout
         label={t('overlay.latency')}
         value={
           statistics
@@ -38,7 +38,7 @@ export function StreamFigures(): ReactElement {
         }
       />
       <LatencyChart historyMs={statistics?.latencyHistoryMs ?? []} />
-      <Figure
+      <Readout
         label={t('overlay.frameRate')}
         value={
           statistics ? t('overlay.frameRateValue', { fps: Math.round(statistics.fps) }) : unmeasured

@@ -3,12 +3,12 @@ import {
   advanceTimers,
   connectLink,
   connectPaired,
-  createPenEvent,
   createTabletProfile,
   createTestHost,
 } from '../tests/support/protocolFixtures';
 
 import { createSyntheticFrameSource } from './host/syntheticFrameSource';
+import { createPenEvent } from './penEvent';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 
-import type { InputEvent } from '@/domain/input/inputEvent';
 import {
   PING_INTERVAL_MS,
   SILENCE_TIMEOUT_MS,
   STALL_TIMEOUT_MS,
 } from '@/domain/protocol/constants';
+
+import { createPenEvent } from '../penEvent';
 
 import {
   getMessageBodies,
@@ -20,23 +21,7 @@ import { type Probe, sleepFor, waitUntil } from './probe';
 const TOLERANCE_MS = 1000;
 
 /** Hovering clicks nothing on the Mac. */
-const HOVER_EVENT: InputEvent = {
-  type: 'pen',
-  phase: 'hover',
-  x: 0.5,
-  y: 0.5,
-  pressure: 0,
-  tiltX: 0,
-  tiltY: 0,
-  pointerId: 0,
-  t: 0,
-  toolType: 'pen',
-  button: 'primary',
-  clickCount: 1,
-  scrollDeltaX: 0,
-  scrollDeltaY: 0,
-  pinchScale: 1,
-};
+const HOVER_EVENT = createPenEvent({ phase: 'hover', y: 0.5, pressure: 0 });
 
 async function expectStillOpen(probe: Probe): Promise<void> {
   await sleepFor(TOLERANCE_MS);

@@ -1,3 +1,5 @@
+import { createPenEvent } from '../penEvent';
+
 import { applyDesktopInput, createDesktopState } from './desktopModel';
 import { desktopLayout, getPointInRect, LIST_ROW_COUNT, LIST_ROW_HEIGHT } from './layout';
 
@@ -5,21 +7,11 @@ const BUTTON = getPointInRect(desktopLayout.counterButton);
 const TITLE_BAR = getPointInRect(desktopLayout.counterTitleBar);
 const PAPER = getPointInRect(desktopLayout.sketchPaper);
 const LIST = getPointInRect(desktopLayout.listViewport);
-const NEUTRAL_EVENT = {
-  type: 'touch',
-  pressure: 0,
-  tiltX: 0,
-  tiltY: 0,
-  toolType: 'pen',
-  button: 'primary',
-  clickCount: 1,
-  scrollDeltaY: 0,
-  pinchScale: 1,
-};
+const TOUCH_EVENT = createPenEvent({ type: 'touch', pressure: 0 });
 
 function applyEvents(...events) {
   const state = createDesktopState();
-  for (const event of events.flat()) applyDesktopInput(state, { ...NEUTRAL_EVENT, ...event });
+  for (const event of events.flat()) applyDesktopInput(state, { ...TOUCH_EVENT, ...event });
   return state;
 }
 

@@ -1,5 +1,7 @@
 import type { InputEvent } from '@/domain/input/inputEvent';
 
+import { clampValue } from '../clampValue';
+
 import { createBrushPoint, getSketchTool, type SketchTool, type Stroke } from './brush';
 import {
   containsPoint,
@@ -62,10 +64,6 @@ export function applyDesktopInput(state: DesktopState, event: InputEvent): void 
   else if (event.phase === 'cancel') state.press = null;
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 /** The counter window is in front of the others. */
 function findTarget(state: DesktopState, point: Point): PressTarget | 'listViewport' | null {
   const { offset } = state.counter;
@@ -101,8 +99,8 @@ function movePress(state: DesktopState, event: InputEvent): void {
     const { x, y, width, height } = desktopLayout.counterWindow;
     const { grabOffset } = state.press;
     state.counter.offset = {
-      x: clamp(event.x - grabOffset.x, -x, 1 - x - width),
-      y: clamp(event.y - grabOffset.y, desktopLayout.menuBar.height - y, 1 - y - height),
+      x: clampValue(event.x - grabOffset.x, -x, 1 - x - width),
+      y: clampValue(event.y - grabOffset.y, desktopLayout.menuBar.height - y, 1 - y - height),
     };
   }
 }
@@ -127,9 +125,9 @@ function transformList(state: DesktopState, event: InputEvent): void {
   if (findTarget(state, event) !== 'listViewport') return;
   const { list } = state;
   const viewport = desktopLayout.listViewport;
-  const zoom = clamp(list.zoom * event.pinchScale, MIN_LIST_ZOOM, MAX_LIST_ZOOM);
+  const zoom = clampValue(list.zoom * event.pinchScale, MIN_LIST_ZOOM, MAX_LIST_ZOOM);
   const anchorY = event.y - viewport.y;
   const zoomedOffset = (list.scrollOffset + anchorY) * (zoom / list.zoom) - anchorY;
   const maxOffset = LIST_ROW_COUNT * LIST_ROW_HEIGHT * zoom - viewport.height;
-  state.list = { zoom, scrollOffset: clamp(zoomedOffset - event.scrollDeltaY, 0, maxOffset) };
+  state.list = { zoom, scrollOffset: clampValue(zoomedOffset - event.scrollDeltaY, 0, maxOffset) };
 }

@@ -1,5 +1,7 @@
 import type { FrameOutcome } from '@/domain/protocol/types';
 
+import { clampValue } from '../clampValue';
+
 import type { FlowControl, FlowControlOptions } from './types';
 
 const MIN_BITRATE_BPS = 2_000_000;
@@ -32,10 +34,6 @@ interface SentFrame {
 interface LateRun {
   startTimeMs: number;
   byteCount: number;
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 /** The policy of docs/protocol.md: a window sized by the round trip, and a delay-based bitrate. */

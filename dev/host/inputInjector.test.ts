@@ -1,4 +1,5 @@
-import { advanceTimers, connectPaired, createPenEvent } from '../../tests/support/protocolFixtures';
+import { advanceTimers, connectPaired } from '../../tests/support/protocolFixtures';
+import { createPenEvent } from '../penEvent';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

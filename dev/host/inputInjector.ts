@@ -1,3 +1,4 @@
+import { createCancelEvent } from '@/domain/input/inputContext';
 import type { InputEvent } from '@/domain/input/inputEvent';
 
 /** Passes on the events that are legal for their contact, and can release what is still pressed. */
@@ -24,14 +25,7 @@ export class InputInjector {
   releaseAll(): void {
     if (this.latestHover) this.injectEvent({ ...this.latestHover, phase: 'exit' });
     for (const event of [...this.pressedContacts.values()]) {
-      this.injectEvent({
-        ...event,
-        phase: 'cancel',
-        pressure: 0,
-        scrollDeltaX: 0,
-        scrollDeltaY: 0,
-        pinchScale: 1,
-      });
+      this.injectEvent(createCancelEvent(event));
     }
   }
 }

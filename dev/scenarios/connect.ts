@@ -1,11 +1,12 @@
+import { DAY_MS } from '@/domain/billing/entitlement';
+import { MAX_HOST_COUNT } from '@/domain/discovery/constants';
+
 import { seedPairing } from '../seedPairing';
 
 import { pairedScenario } from './pairing';
 import type { Scenario } from './types';
 
-const HOUR_MS = 60 * 60 * 1000;
-const DAY_MS = 24 * HOUR_MS;
-const MAX_LISTED_HOST_COUNT = 64;
+const HOUR_MS = DAY_MS / 24;
 
 /** Two paired Macs nearby, one that is away, and a new one. Only the one away connects automatically. */
 const severalHostsScenario: Scenario = async (simulation) => {
@@ -45,7 +46,7 @@ export const connectScenarios = {
     await pairedScenario(simulation);
   },
   'many-hosts': ({ addHost }) => {
-    for (let number = 2; number <= MAX_LISTED_HOST_COUNT; number++) addHost(`Lab iMac ${number}`);
+    for (let number = 2; number <= MAX_HOST_COUNT; number++) addHost(`Lab iMac ${number}`);
   },
   'unusual-names': ({ addHost }) => {
     addHost('Studio MacBook Pro');

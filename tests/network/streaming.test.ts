@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { desktopLayout, getPointInRect } from '../../dev/desktop/layout';
 import { palette } from '../../dev/desktop/palette';
-import { createPenEvent } from '../support/protocolFixtures';
+import { createPenEvent } from '../../dev/penEvent';
 
 import { startLoopbackCompanion } from './support/companion';
 import { decodeLastPicture, probeFrames } from './support/decodeVideo';

@@ -54,7 +54,10 @@ export function createPipelineHarness(settings: Partial<InputSettings> = {}) {
 }
 
 /** Returns a pen event at the center of the picture, for the parts that consume events. */
-export function createPenEvent(phase: InputEvent['phase'], fields: Partial<InputEvent> = {}) {
+export function createCenteredPenEvent(
+  phase: InputEvent['phase'],
+  fields: Partial<InputEvent> = {},
+) {
   const position = { timeMs: 0, pointerId: 0, xPx: 1280, yPx: 800 };
   return { ...createInputEvent('pen', phase, position, FULL_SCREEN_SETTINGS), ...fields };
 }

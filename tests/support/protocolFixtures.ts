@@ -1,4 +1,3 @@
-import type { InputEvent } from '@/domain/input/inputEvent';
 import type { ByteStream } from '@/domain/protocol/byteStream';
 import { createHostLinkFactory } from '@/domain/protocol/hostLink';
 import { LinkError } from '@/domain/protocol/linkError';
@@ -39,27 +38,6 @@ export function createTabletProfile(overrides: Partial<TabletProfile> = {}): Tab
     display: { widthPx: 2560, heightPx: 1600, densityDpi: 320, refreshRateHz: 60 },
     decoders: [{ codec: 'h264', maxWidthPx: 4096, maxHeightPx: 4096, maxPixelsPerSecond: 5e8 }],
     quality: 'balanced',
-    ...overrides,
-  };
-}
-
-export function createPenEvent(overrides: Partial<InputEvent> = {}): InputEvent {
-  return {
-    type: 'pen',
-    phase: 'move',
-    x: 0.5,
-    y: 0.25,
-    pressure: 1,
-    tiltX: 0,
-    tiltY: 0,
-    pointerId: 0,
-    t: 0,
-    toolType: 'pen',
-    button: 'primary',
-    clickCount: 1,
-    scrollDeltaX: 0,
-    scrollDeltaY: 0,
-    pinchScale: 1,
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import { createPenEvent } from '../../../tests/support/pipelineHarness';
+import { createCenteredPenEvent } from '../../../tests/support/pipelineHarness';
 
 import { PenMonitor } from './penMonitor';
 
@@ -10,30 +10,30 @@ function getReadingAfter(events) {
 
 function createStroke(startMs, sampleRateHz) {
   return Array.from({ length: sampleRateHz }, (_, index) =>
-    createPenEvent(index === 0 ? 'begin' : 'move', {
+    createCenteredPenEvent(index === 0 ? 'begin' : 'move', {
       t: Math.round(startMs + (index * 1000) / sampleRateHz),
     }),
   );
 }
 
 test.each([
-  ['hovering', createPenEvent('hover')],
-  ['touching', createPenEvent('move')],
-  ['erasing', createPenEvent('move', { toolType: 'eraser' })],
-  ['sideButton', createPenEvent('move', { button: 'secondary' })],
-  ['away', createPenEvent('exit')],
-  ['away', createPenEvent('move', { type: 'touch' })],
+  ['hovering', createCenteredPenEvent('hover')],
+  ['touching', createCenteredPenEvent('move')],
+  ['erasing', createCenteredPenEvent('move', { toolType: 'eraser' })],
+  ['sideButton', createCenteredPenEvent('move', { button: 'secondary' })],
+  ['away', createCenteredPenEvent('exit')],
+  ['away', createCenteredPenEvent('move', { type: 'touch' })],
 ])('reports the state %s (case %#)', (state, event) => {
   expect(getReadingAfter([event]).state).toBe(state);
 });
 
 test('reports the pressure and lean of a contact', () => {
-  const reading = getReadingAfter([createPenEvent('move', { pressure: 0.62, tiltX: 34 })]);
+  const reading = getReadingAfter([createCenteredPenEvent('move', { pressure: 0.62, tiltX: 34 })]);
   expect(reading).toMatchObject({ pressure: 0.62, leanDeg: expect.closeTo(34) });
 });
 
 test('reports no pressure after the lift', () => {
-  expect(getReadingAfter([createPenEvent('end', { pressure: 0.3 })]).pressure).toBeNull();
+  expect(getReadingAfter([createCenteredPenEvent('end', { pressure: 0.3 })]).pressure).toBeNull();
 });
 
 test.each([240, 480])('measures %d Hz from sample times', (sampleRateHz) => {

@@ -1,4 +1,4 @@
-import { createPenEvent } from '../../../tests/support/pipelineHarness';
+import { createCenteredPenEvent } from '../../../tests/support/pipelineHarness';
 
 import { StrokeTrail, TRAIL_SEGMENT_COUNT } from './strokeTrail';
 
@@ -7,7 +7,7 @@ function drawStroke(fields = {}) {
   const trail = new StrokeTrail();
   for (let timeMs = 0; timeMs <= 1000; timeMs += 2) {
     trail.addEvents(
-      [createPenEvent(timeMs === 0 ? 'begin' : 'move', { x: timeMs / 1000, ...fields })],
+      [createCenteredPenEvent(timeMs === 0 ? 'begin' : 'move', { x: timeMs / 1000, ...fields })],
       timeMs,
     );
   }
@@ -33,7 +33,7 @@ test('reaches the pen tip with a bounded number of points', () => {
 
 test('outlasts the lift until the picture has caught up', () => {
   const trail = drawStroke();
-  trail.addEvents([createPenEvent('end')], 1000);
+  trail.addEvents([createCenteredPenEvent('end')], 1000);
   expect(trail.advance(1100, 100)).not.toEqual([]);
   trail.recordDecodedFrame(1140);
   expect(trail.advance(1140, 100)).toEqual([]);
@@ -51,13 +51,13 @@ test('disappears even if no frame comes', () => {
 
 test('disappears at once on a cancel', () => {
   const trail = drawStroke();
-  trail.addEvents([createPenEvent('cancel')], 1000);
+  trail.addEvents([createCenteredPenEvent('cancel')], 1000);
   expect(trail.isEmpty).toBe(true);
 });
 
 test('does not join two strokes', () => {
   const trail = drawStroke();
-  trail.addEvents([createPenEvent('end'), createPenEvent('begin')], 1010);
+  trail.addEvents([createCenteredPenEvent('end'), createCenteredPenEvent('begin')], 1010);
   expect(trail.advance(1010, 100)).toHaveLength(1);
 });
 

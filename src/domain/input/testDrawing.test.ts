@@ -1,4 +1,4 @@
-import { createPenEvent } from '../../../tests/support/pipelineHarness';
+import { createCenteredPenEvent } from '../../../tests/support/pipelineHarness';
 
 import { MAX_CHUNK_COUNT, TestDrawing } from './testDrawing';
 
@@ -6,7 +6,7 @@ const CANVAS_SIZE_DP = { width: 400, height: 400 };
 
 function createLine(y, fields = {}) {
   return Array.from({ length: 101 }, (_, index) =>
-    createPenEvent(index === 0 ? 'begin' : 'move', { x: index / 100, y, ...fields }),
+    createCenteredPenEvent(index === 0 ? 'begin' : 'move', { x: index / 100, y, ...fields }),
   );
 }
 
@@ -18,8 +18,8 @@ function getChunksAfter(events) {
 
 test('draws wider with more pressure', () => {
   const [{ points }] = getChunksAfter([
-    createPenEvent('begin', { pressure: 0 }),
-    createPenEvent('move', { pressure: 1 }),
+    createCenteredPenEvent('begin', { pressure: 0 }),
+    createCenteredPenEvent('move', { pressure: 1 }),
   ]);
   expect(points.map(({ width }) => width)).toEqual([1, 16]);
 });
@@ -31,8 +31,10 @@ test('splits a long stroke into small chunks that join', () => {
 });
 
 test('adds no points for a resting pen', () => {
-  const restingSamples = Array(1000).fill(createPenEvent('move'));
-  expect(getChunksAfter([createPenEvent('begin'), ...restingSamples])[0].points).toHaveLength(1);
+  const restingSamples = Array(1000).fill(createCenteredPenEvent('move'));
+  expect(
+    getChunksAfter([createCenteredPenEvent('begin'), ...restingSamples])[0].points,
+  ).toHaveLength(1);
 });
 
 test('keeps only the newest ink after long drawing', () => {
@@ -43,17 +45,19 @@ test('keeps only the newest ink after long drawing', () => {
 
 test('removes a stroke that is cancelled', () => {
   const palm = { type: 'touch' };
-  expect(getChunksAfter([...createLine(0.5, palm), createPenEvent('cancel', palm)])).toEqual([]);
+  expect(
+    getChunksAfter([...createLine(0.5, palm), createCenteredPenEvent('cancel', palm)]),
+  ).toEqual([]);
 });
 
 test('erases only the stroke under the eraser', () => {
-  const eraserTap = createPenEvent('begin', { toolType: 'eraser', y: 0.25 });
+  const eraserTap = createCenteredPenEvent('begin', { toolType: 'eraser', y: 0.25 });
   const chunks = getChunksAfter([...createLine(0.25), ...createLine(0.75), eraserTap]);
   expect(new Set(chunks.map(({ points }) => points[0].y))).toEqual(new Set([300]));
 });
 
 test('draws nothing for hover or scrolling', () => {
-  expect(getChunksAfter([createPenEvent('hover'), ...createLine(0.5, { type: 'scroll' })])).toEqual(
-    [],
-  );
+  expect(
+    getChunksAfter([createCenteredPenEvent('hover'), ...createLine(0.5, { type: 'scroll' })]),
+  ).toEqual([]);
 });

@@ -1,7 +1,7 @@
+import { createPenEvent } from '../../../dev/penEvent';
 import {
   advanceTimers,
   connectPaired,
-  createPenEvent,
   createTestHost,
   overrideStream,
 } from '../../../tests/support/protocolFixtures';

@@ -1,8 +1,8 @@
+import { createPenEvent } from '../../../dev/penEvent';
 import {
   advanceTimers,
   connectLink,
   connectPaired,
-  createPenEvent,
   createTestHost,
 } from '../../../tests/support/protocolFixtures';
 import { connectScripted } from '../../../tests/support/scriptedHost';

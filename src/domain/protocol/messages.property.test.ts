@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { catchFailure, createPenEvent } from '../../../tests/support/protocolFixtures';
+import { createPenEvent } from '../../../dev/penEvent';
+import { catchFailure } from '../../../tests/support/protocolFixtures';
 
 import { concatBytes } from './bytes';
 import { FrameAssembler } from './frameAssembler';

@@ -1,6 +1,7 @@
 import { hex } from '@scure/base';
 
-import { catchFailure, createPenEvent } from '../../../tests/support/protocolFixtures';
+import { createPenEvent } from '../../../dev/penEvent';
+import { catchFailure } from '../../../tests/support/protocolFixtures';
 
 import { concatBytes } from './bytes';
 import { encodeControlMessage } from './controlMessages';

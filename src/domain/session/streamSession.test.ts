@@ -1,23 +1,8 @@
+import { createPenEvent } from '../../../dev/penEvent';
 import { advanceTimers, launchPaired, launchStreaming } from '../../../tests/support/launchStores';
 import { encodeRecord } from '../protocol/records';
 
-const PEN_BEGIN = {
-  type: 'pen',
-  phase: 'begin',
-  x: 0.5,
-  y: 0.5,
-  pressure: 1,
-  tiltX: 0,
-  tiltY: 0,
-  pointerId: 0,
-  t: 0,
-  toolType: 'pen',
-  button: 'primary',
-  clickCount: 1,
-  scrollDeltaX: 0,
-  scrollDeltaY: 0,
-  pinchScale: 1,
-};
+const PEN_BEGIN = createPenEvent({ phase: 'begin' });
 
 test('stays connected to a static desktop for 10 minutes', async () => {
   const app = await launchStreaming();

@@ -48,7 +48,7 @@ export class FakeBilling implements BillingService {
   private readonly pausedRequests: (() => void)[] = [];
 
   async getPlans(): Promise<Plan[]> {
-    await this.reachStore();
+    await this.waitForStore();
     return PRODUCT_IDS.map((productId) => ({
       productId,
       ...this.prices[productId],
@@ -57,21 +57,21 @@ export class FakeBilling implements BillingService {
   }
 
   async purchase(productId: ProductId): Promise<Entitlement> {
-    await this.reachStore();
+    await this.waitForStore();
     if (this.purchaseOutcome !== 'purchased') throw new BillingError(this.purchaseOutcome);
     this.setSubscription(this.createPurchasedSubscription(productId));
     return this.readEntitlement();
   }
 
   async restore(): Promise<Entitlement> {
-    await this.reachStore();
+    await this.waitForStore();
     if (this.restorableSubscription) this.setSubscription(this.restorableSubscription);
     this.restorableSubscription = null;
     return this.readEntitlement();
   }
 
   async getEntitlement(): Promise<Entitlement> {
-    await this.reachStore();
+    await this.waitForStore();
     return this.readEntitlement();
   }
 
@@ -136,7 +136,7 @@ export class FakeBilling implements BillingService {
     this.emitter.emit('changed');
   }
 
-  private async reachStore(): Promise<void> {
+  private async waitForStore(): Promise<void> {
     if (this.isPaused) await new Promise<void>((resume) => this.pausedRequests.push(resume));
     if (!this.isStoreAvailable) throw new BillingError('storeUnavailable');
     if (this.isOffline) throw new BillingError('offline');

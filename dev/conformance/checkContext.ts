@@ -6,7 +6,8 @@ import { generateKeyPair } from '@/domain/protocol/noiseHandshake';
 import type { TabletProfile } from '@/domain/protocol/types';
 import type { DecoderCapability } from '@/domain/video/types';
 
-import { type CompanionTarget, Probe, type ProbeOptions, sleepFor } from './probe';
+import { type CompanionTarget, Probe, type ProbeOptions } from './probe';
+import { sleepFor } from './timers';
 
 export const REPLY_TIMEOUT_MS = HANDSHAKE_TIMEOUT_MS;
 export const RECORDING_MS = 3000;

@@ -11,7 +11,8 @@ import { MESSAGE_TYPE_BYTES } from '@/domain/protocol/messageTypes';
 import { encodePreamble } from '@/domain/protocol/records';
 
 import { type CheckContext, REPLY_TIMEOUT_MS, type Rule, UNKNOWN_MESSAGE } from './checkContext';
-import { type Probe, type ProbeOptions, waitUntil } from './probe';
+import type { Probe, ProbeOptions } from './probe';
+import { waitUntil } from './timers';
 
 const MAX_PAIRING_ATTEMPT_COUNT = 5;
 
@@ -83,8 +84,7 @@ export const refusalRules: Rule[] = [
       const probe = context.openProbe();
       const preamble = encodePreamble(PROTOCOL_VERSION + 1000);
       probe.rewriteBytes = (bytes) => concatBytes(preamble, bytes.subarray(preamble.length));
-      const hasFailed = await waitUntil(() => probe.failure !== null, STALL_TIMEOUT_MS);
-      assert(hasFailed, `the connection was still open after ${STALL_TIMEOUT_MS} ms`);
+      await probe.expectClosed(STALL_TIMEOUT_MS);
       assert.equal(probe.failure?.code, 'unreachable', 'the companion sent a handshake message');
     },
   },

@@ -4,7 +4,7 @@ import { createHostLinkFactory } from '@/domain/protocol/hostLink';
 import type { HostLink, LinkFailure, TabletProfile } from '@/domain/protocol/types';
 import type { VideoFrame } from '@/domain/video/types';
 
-const POLL_INTERVAL_MS = 10;
+import { waitUntil } from './timers';
 
 export interface CompanionTarget {
   crypto: CryptoPrimitives;
@@ -16,17 +16,6 @@ export interface ProbeOptions {
   tablet: TabletProfile;
   expectedFingerprint: string | null;
   isPairingRequested: boolean;
-}
-
-export function sleepFor(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
-
-/** Resolves to whether `isDone` became true within `timeoutMs`. */
-export async function waitUntil(isDone: () => boolean, timeoutMs: number): Promise<boolean> {
-  const deadlineMs = performance.now() + timeoutMs;
-  while (!isDone() && performance.now() < deadlineMs) await sleepFor(POLL_INTERVAL_MS);
-  return isDone();
 }
 
 /** One connection of the app's own `HostLink`, with a log of what arrives and hooks on what leaves. */
@@ -47,7 +36,10 @@ export class Probe {
   rewriteBytes = (bytes: Uint8Array): Uint8Array | null => bytes;
 
   constructor(target: CompanionTarget, options: ProbeOptions) {
-    const createLink = createHostLinkFactory(this.tapCrypto(target.crypto), this.tapDial(target));
+    const createLink = createHostLinkFactory(
+      this.interceptCrypto(target.crypto),
+      this.interceptDial(target),
+    );
     const link = createLink(options.tablet);
     this.link = link;
     link.on('authenticated', (host) => (this.fingerprint = host.fingerprint));
@@ -77,12 +69,17 @@ export class Probe {
     throw new Error(`${problem} within ${timeoutMs} ms`);
   }
 
+  async expectClosed(timeoutMs: number): Promise<void> {
+    const isClosed = await waitUntil(() => this.failure !== null, timeoutMs);
+    if (!isClosed) throw new Error(`the connection was still open after ${timeoutMs} ms`);
+  }
+
   assertOpen(): void {
     if (this.failure) throw new Error(`${this.failure.code}: ${this.failure.detail}`);
   }
 
   /** Only transport messages have no associated data. */
-  private tapCrypto(crypto: CryptoPrimitives): CryptoPrimitives {
+  private interceptCrypto(crypto: CryptoPrimitives): CryptoPrimitives {
     return {
       ...crypto,
       encryptAesGcm: (key, nonce, associatedData, plaintext) => {
@@ -97,7 +94,7 @@ export class Probe {
     };
   }
 
-  private tapDial({ dial }: CompanionTarget): DialStream {
+  private interceptDial({ dial }: CompanionTarget): DialStream {
     return async (endpoint, signal) => {
       const stream = await dial(endpoint, signal);
       return {

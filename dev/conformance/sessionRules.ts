@@ -15,7 +15,8 @@ import {
   type Rule,
   UNKNOWN_MESSAGE,
 } from './checkContext';
-import { type Probe, sleepFor, waitUntil } from './probe';
+import type { Probe } from './probe';
+import { sleepFor } from './timers';
 
 /** Allowed for the network and for timers, on top of a time that the protocol fixes. */
 const TOLERANCE_MS = 1000;
@@ -26,11 +27,6 @@ const HOVER_EVENT = createPenEvent({ phase: 'hover', y: 0.5, pressure: 0 });
 async function expectStillOpen(probe: Probe): Promise<void> {
   await sleepFor(TOLERANCE_MS);
   probe.assertOpen();
-}
-
-async function expectClosed(probe: Probe, timeoutMs: number): Promise<void> {
-  const isClosed = await waitUntil(() => probe.failure !== null, timeoutMs);
-  assert(isClosed, `the connection was still open after ${timeoutMs} ms`);
 }
 
 /** Sends `plaintext` in place of a `keyFrameRequest`. */
@@ -87,7 +83,7 @@ export const sessionRules: Rule[] = [
         return record.map((byte, index) => (index === record.length - 1 ? byte ^ 1 : byte));
       };
       probe.link.requestKeyFrame();
-      await expectClosed(probe, TOLERANCE_MS);
+      await probe.expectClosed(TOLERANCE_MS);
     },
   },
   {
@@ -96,7 +92,7 @@ export const sessionRules: Rule[] = [
     async check(context) {
       const oldProbe = await context.openStream();
       await context.openStream();
-      await expectClosed(oldProbe, REPLY_TIMEOUT_MS);
+      await oldProbe.expectClosed(REPLY_TIMEOUT_MS);
     },
   },
   {
@@ -110,7 +106,7 @@ export const sessionRules: Rule[] = [
       const remainingMs = SILENCE_TIMEOUT_MS - STALL_TIMEOUT_MS;
       await sleepFor(remainingMs - TOLERANCE_MS);
       probe.assertOpen();
-      await expectClosed(probe, 2 * TOLERANCE_MS);
+      await probe.expectClosed(2 * TOLERANCE_MS);
     },
   },
 ];

@@ -11,7 +11,7 @@ import {
   type Rule,
 } from './checkContext';
 import { isBSlice, NAL_TYPES, type NalUnit, readReorderFrameCount, splitNalUnits } from './h264';
-import { sleepFor } from './probe';
+import { sleepFor } from './timers';
 
 const MAX_WINDOW_FRAME_COUNT = 8;
 const WITHHOLD_ACKS_MS = 1000;

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/domain/billing/entitlement';
 import { MAX_HOST_COUNT } from '@/domain/discovery/constants';
 
-import { seedPairing } from '../seedPairing';
+import { seedPairing } from '../seedStorage';
 
 import { pairedScenario } from './pairing';
 import type { Scenario } from './types';

@@ -1,4 +1,4 @@
-import { seedPairing } from '../seedPairing';
+import { seedPairing } from '../seedStorage';
 
 import { pairedProScenario, pairedScenario } from './pairing';
 import type { Scenario } from './types';

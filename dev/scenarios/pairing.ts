@@ -1,4 +1,4 @@
-import { seedPairing, seedPreferences } from '../seedPairing';
+import { seedPairing, seedPreferences } from '../seedStorage';
 
 import type { Scenario } from './types';
 

@@ -1,23 +1,8 @@
 import { DAY_MS } from '@/domain/billing/entitlement';
-import type { Entitlement } from '@/domain/billing/types';
-import { createRecordStorage } from '@/domain/storage/recordStorage';
-import { ENTITLEMENT_KEY } from '@/stores/entitlementStore';
 
-import type { Simulation } from '../simulation';
+import { seedCachedPro } from '../seedStorage';
 
 import type { Scenario } from './types';
-
-/** Caches a yearly subscription that the fake store does not have. Call it before launch. */
-export async function seedCachedPro({ services }: Simulation, expiresAt: number): Promise<void> {
-  const entitlement: Entitlement = {
-    isPro: true,
-    productId: 'yearly',
-    periodType: 'normal',
-    expiresAt,
-    checkedAt: Math.min(expiresAt, Date.now()) - DAY_MS,
-  };
-  await createRecordStorage(services.storage).writeRecord(ENTITLEMENT_KEY, entitlement);
-}
 
 /** A negative `remainingDays` puts the end of the cached period in the past. */
 function createOfflineProScenario(remainingDays: number): Scenario {

@@ -1,6 +1,6 @@
 import type { UsbStatus } from '@/domain/device/types';
 
-import { seedPairing } from '../seedPairing';
+import { seedPairing } from '../seedStorage';
 import type { Simulation } from '../simulation';
 
 import type { Scenario } from './types';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { StorageError } from '@/domain/storage/types';
 
-import { seedPairing, seedPreferences } from '../../dev/seedPairing';
+import { seedPairing, seedPreferences } from '../../dev/seedStorage';
 import {
   addVisibleHost,
   advanceTimers,

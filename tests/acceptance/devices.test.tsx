@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { connectScenarios } from '../../dev/scenarios/connect';
 import { pairedScenario } from '../../dev/scenarios/pairing';
-import { seedPairing } from '../../dev/seedPairing';
+import { seedPairing } from '../../dev/seedStorage';
 import { findStoredPairings, HOST_NAME, openApprovalSheet } from '../support/pairingSteps';
 import {
   advanceTime,

@@ -5,7 +5,7 @@ import { MotionAction, MotionToolType } from '@/domain/input/rawPointerSample';
 
 import { packPointerSamples } from '../../dev/packPointerSamples';
 import { pairedProScenario, pairedScenario } from '../../dev/scenarios/pairing';
-import { seedCachedPro } from '../../dev/scenarios/pro';
+import { seedCachedPro } from '../../dev/seedStorage';
 import { advanceTime, pressControl } from '../support/renderApp';
 import { startStreaming } from '../support/startStreaming';
 

@@ -2,7 +2,7 @@ import { isActiveSession } from '@/domain/session/sessionStates';
 import { loadStores } from '@/stores/loadStores';
 import type { Stores } from '@/stores/types';
 
-import { seedPairing } from '../../dev/seedPairing';
+import { seedPairing } from '../../dev/seedStorage';
 
 import { createTestSimulation, type TestSimulation } from './createTestSimulation';
 

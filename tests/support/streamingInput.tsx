@@ -7,7 +7,7 @@ import { ServicesProvider } from '@/providers/ServicesProvider';
 import { StoresProvider } from '@/providers/StoresProvider';
 
 import { packPointerSamples } from '../../dev/packPointerSamples';
-import { seedPairing, seedPreferences } from '../../dev/seedPairing';
+import { seedPairing, seedPreferences } from '../../dev/seedStorage';
 
 import { advanceTimers, launchStores, startSimulation } from './launchStores';
 import type { Sample } from './pointerSamples';

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 
-import { seedPairing, seedPreferences } from '../../../dev/seedPairing';
+import { seedPairing, seedPreferences } from '../../../dev/seedStorage';
 import {
   advanceTimers,
   launchStores,

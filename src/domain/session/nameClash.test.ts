@@ -1,4 +1,4 @@
-import { seedPairing } from '../../../dev/seedPairing';
+import { seedPairing } from '../../../dev/seedStorage';
 import {
   addVisibleHost,
   advanceTimers,

@@ -1,4 +1,4 @@
-import { seedPairing, seedPreferences } from '../../../dev/seedPairing';
+import { seedPairing, seedPreferences } from '../../../dev/seedStorage';
 import {
   addVisibleHost,
   advanceTimers,

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { seedPairing } from '../../../dev/seedPairing';
+import { seedPairing } from '../../../dev/seedStorage';
 import { advanceTimers, launchStores, startSimulation } from '../../../tests/support/launchStores';
 
 const ACTIONS = {

@@ -1,4 +1,4 @@
-import { seedPairing } from '../../../dev/seedPairing';
+import { seedPairing } from '../../../dev/seedStorage';
 import { advanceTimers, launchStores, startSimulation } from '../../../tests/support/launchStores';
 
 async function launchWithCable({ isPro = true, isPaired = true } = {}) {

@@ -1,6 +1,6 @@
+import { advanceTimers } from '../tests/support/advanceTimers';
 import { createHostThatReadsHello } from '../tests/support/faultyHosts';
 import {
-  advanceTimers,
   connectLink,
   connectPaired,
   createTabletProfile,

@@ -15,7 +15,8 @@ import type { FakeHost, FakeHostOptions } from './host/types';
 import { createFakeLan } from './network/fakeLan';
 import type { FakeLan, HostAttachment } from './network/types';
 
-const APPEAR_DELAY_MS = 500;
+/** The time that a simulated Mac takes to start advertising itself. */
+export const APPEAR_DELAY_MS = 500;
 
 /** The parts that differ between Jest and the browser preview. */
 type SimulationOptions = Pick<Services, 'videoDecoder' | 'VideoSurface' | 'PointerCapture'> &

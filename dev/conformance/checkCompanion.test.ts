@@ -2,6 +2,7 @@ import { hex } from '@scure/base';
 
 import { MESSAGE_TYPE_BYTES } from '@/domain/protocol/messageTypes';
 
+import { advanceTimers } from '../../tests/support/advanceTimers';
 import {
   changeJson,
   createHostThatEncodes,
@@ -14,7 +15,7 @@ import {
   createIsolatingHost,
   dropMessage,
 } from '../../tests/support/faultyHosts';
-import { advanceTimers, createTestHost, TEST_ENDPOINT } from '../../tests/support/protocolFixtures';
+import { createTestHost, TEST_ENDPOINT } from '../../tests/support/protocolFixtures';
 import { createMemoryStreamPair } from '../network/memoryStream';
 import { nodeCrypto } from '../nodeCrypto';
 

@@ -1,4 +1,5 @@
-import { advanceTimers, connectPaired } from '../../tests/support/protocolFixtures';
+import { advanceTimers } from '../../tests/support/advanceTimers';
+import { connectPaired } from '../../tests/support/protocolFixtures';
 import { createPenEvent } from '../penEvent';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { advanceTimers } from '../../tests/support/launchStores';
+import { advanceTimers } from '../../tests/support/advanceTimers';
 import { gestureArbitrary } from '../../tests/support/pointerArbitraries';
 import { startStreamingInput } from '../../tests/support/streamingInput';
 

@@ -1,6 +1,6 @@
 import { convertTilt } from '@/domain/input/tilt';
 
-import { advanceTimers } from '../../tests/support/launchStores';
+import { advanceTimers } from '../../tests/support/advanceTimers';
 import { describeEvents } from '../../tests/support/pipelineHarness';
 import { createPenSample as pen, createTap } from '../../tests/support/pointerSamples';
 import { startStreamingInput } from '../../tests/support/streamingInput';

@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import { StorageError } from '@/domain/storage/types';
 
 import { seedPairing, seedPreferences } from '../../dev/seedStorage';
+import { advanceTimers } from '../../tests/support/advanceTimers';
 import {
   addVisibleHost,
-  advanceTimers,
   launchPaired,
   launchStores,
   launchStreaming,

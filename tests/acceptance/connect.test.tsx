@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { connectScenarios } from '../../dev/scenarios/connect';
 import { pairedScenario } from '../../dev/scenarios/pairing';
-import { HOST_NAME, waitForText } from '../support/pairingSteps';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { HOST_NAME } from '../support/pairingSteps';
+import { advanceTime, pressControl, renderApp, waitForText } from '../support/renderApp';
 
 const HOTSPOT_TITLE = 'Network isolates devices? Turn on hotspot';
 

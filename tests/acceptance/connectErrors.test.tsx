@@ -2,8 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { connectScenarios } from '../../dev/scenarios/connect';
 import { pairedScenario } from '../../dev/scenarios/pairing';
-import { findStoredPairings, HOST_NAME, tapHost, waitForText } from '../support/pairingSteps';
-import { advanceTime, confirmDialog, pressControl, renderApp } from '../support/renderApp';
+import { findStoredPairings, HOST_NAME, tapHost } from '../support/pairingSteps';
+import {
+  advanceTime,
+  confirmDialog,
+  pressControl,
+  renderApp,
+  waitForText,
+} from '../support/renderApp';
 import { startStreaming } from '../support/startStreaming';
 
 const IDENTITY_CHANGED = 'Computer identity changed — forget and pair again.';

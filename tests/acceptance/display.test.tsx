@@ -3,8 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 
 import { displayScenarios } from '../../dev/scenarios/display';
 import { pairedScenario } from '../../dev/scenarios/pairing';
-import { HOST_NAME, waitForText } from '../support/pairingSteps';
-import { advanceTime, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import { HOST_NAME } from '../support/pairingSteps';
+import {
+  advanceTime,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  waitForText,
+} from '../support/renderApp';
 import { layOutDisplay, startStreaming, waitForPicture } from '../support/startStreaming';
 
 const TIP_TITLE = 'Drag a window across from your Mac';

@@ -1,10 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MotionToolType } from '@/domain/input/rawPointerSample';
 
 import { pairedProScenario } from '../../dev/scenarios/pairing';
 import { createPenSample, createTap, createThreeFingerTap } from '../support/pointerSamples';
-import { advanceTime, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  fireLayoutEvent,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../support/renderApp';
 import { sendSamples } from '../support/sendSamples';
 import { startStreaming } from '../support/startStreaming';
 
@@ -18,13 +24,9 @@ const sendToSurface = (samples) => sendSamples(samples, SURFACE_ID);
 const countInkChunks = () =>
   screen.queryAllByTestId('ink-chunk', { includeHiddenElements: true }).length;
 
-function layOut(element, width, height) {
-  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-}
-
 async function openStylusSettings(scenario) {
   const simulation = await renderApp({ scenario, initialUrl: '/settings' });
-  layOut(screen.getByTestId(SURFACE_ID), 460, 500);
+  fireLayoutEvent(screen.getByTestId(SURFACE_ID), 460, 500);
   return simulation;
 }
 
@@ -52,7 +54,7 @@ describe('the options', () => {
   test('move the dot along the chosen curve', async () => {
     await openStylusSettings();
     // 100 × 100 dp inside the padding.
-    layOut(screen.getByRole('img', { name: /Graph of/ }), 132, 132);
+    fireLayoutEvent(screen.getByRole('img', { name: /Graph of/ }), 132, 132);
     await pressControl('Firm', 'radio');
     await sendToSurface([pen('down', 0, { pressure: 0.25 })]);
     expect(screen.getByTestId('pressure-dot').props.style.transform).toEqual([
@@ -65,7 +67,7 @@ describe('the options', () => {
     const { fakeHost } = await startStreaming({ scenario: pairedProScenario });
     await sendSamples(createThreeFingerTap(0));
     await pressControl('Stylus');
-    layOut(screen.getByTestId(SURFACE_ID), 490, 176);
+    fireLayoutEvent(screen.getByTestId(SURFACE_ID), 490, 176);
     await sendToSurface([pen('down', 1000), pen('up', 1050)]);
     expect(fakeHost.receivedInputEvents).toEqual([]);
   });

@@ -6,9 +6,14 @@ import {
   HOST_NAME,
   openApprovalSheet,
   pairAndStream,
-  waitForText,
 } from '../support/pairingSteps';
-import { advanceTime, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  waitForText,
+} from '../support/renderApp';
 import { waitForPicture } from '../support/startStreaming';
 
 test('acceptance check 3: approving the code on the Mac extends the desktop to the tablet', async () => {

@@ -3,11 +3,10 @@ import { loadStores } from '@/stores/loadStores';
 import type { Stores } from '@/stores/types';
 
 import { seedPairing } from '../../dev/seedStorage';
+import { APPEAR_DELAY_MS } from '../../dev/simulation';
 
+import { advanceTimers } from './advanceTimers';
 import { createTestSimulation, type TestSimulation } from './createTestSimulation';
-
-/** The time that a simulated Mac takes to start advertising itself. */
-const APPEARANCE_MS = 500;
 
 const launchedStores: Stores[] = [];
 
@@ -16,16 +15,12 @@ afterEach(() => {
   jest.clearAllTimers();
 });
 
-export function advanceTimers(durationMs: number) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
-
 /** Returns a simulation under fake timers whose Mac has appeared and whose decoder has a surface. */
 export async function startSimulation() {
   jest.useFakeTimers({ now: new Date('2027-03-10T12:00:00Z') });
   const simulation = createTestSimulation();
   simulation.fakeDecoder.setSurface(true);
-  await advanceTimers(APPEARANCE_MS);
+  await advanceTimers(APPEAR_DELAY_MS);
   return simulation;
 }
 
@@ -35,7 +30,7 @@ export async function addVisibleHost(
   ...args: Parameters<TestSimulation['addHost']>
 ) {
   const host = simulation.addHost(...args);
-  await advanceTimers(APPEARANCE_MS);
+  await advanceTimers(APPEAR_DELAY_MS);
   return host;
 }
 

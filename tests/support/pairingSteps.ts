@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { TestSimulation } from './createTestSimulation';
-import { advanceUntil, pressControl } from './renderApp';
+import { advanceUntil, pressControl, waitForText } from './renderApp';
 import { waitForPicture } from './startStreaming';
 
 export const HOST_NAME = 'Studio MacBook Pro';
-
-export function waitForText(text: string | RegExp, timeoutMs?: number) {
-  return advanceUntil(() => screen.queryAllByText(text).length > 0, timeoutMs);
-}
 
 export async function tapHost(name = HOST_NAME) {
   await waitForText(name);

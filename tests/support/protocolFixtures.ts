@@ -11,6 +11,8 @@ import type { FakeHostOptions } from '../../dev/host/types';
 import { createMemoryStreamPair, type MemoryStreamPair } from '../../dev/network/memoryStream';
 import { nodeCrypto } from '../../dev/nodeCrypto';
 
+import { advanceTimers } from './advanceTimers';
+
 export const TEST_ENDPOINT = { address: '192.168.1.10', port: 28620 };
 
 const LINK_EVENT_NAMES = [
@@ -25,10 +27,6 @@ const LINK_EVENT_NAMES = [
   'recovered',
   'closed',
 ] as const;
-
-export function advanceTimers(durationMs = 0) {
-  return jest.advanceTimersByTimeAsync(durationMs);
-}
 
 export function createTabletProfile(overrides: Partial<TabletProfile> = {}): TabletProfile {
   return {

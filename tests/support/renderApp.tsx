@@ -29,6 +29,18 @@ export async function advanceUntil(condition: () => boolean, timeoutMs = 10_000)
   }
 }
 
+export function waitForText(text: string | RegExp, timeoutMs?: number) {
+  return advanceUntil(() => screen.queryAllByText(text).length > 0, timeoutMs);
+}
+
+export function fireLayoutEvent(
+  element: Parameters<typeof fireEvent>[0],
+  width: number,
+  height: number,
+) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+}
+
 /** Presses the control with this accessible name, then lets pending promises settle. */
 export async function pressControl(
   name: string | RegExp,

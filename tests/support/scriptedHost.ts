@@ -12,7 +12,8 @@ import type { VideoFrame } from '@/domain/video/types';
 import { answerHandshake, type AuthenticatedTablet } from '../../dev/host/responderHandshake';
 import { nodeCrypto } from '../../dev/nodeCrypto';
 
-import { advanceTimers, connectLink } from './protocolFixtures';
+import { advanceTimers } from './advanceTimers';
+import { connectLink } from './protocolFixtures';
 
 export const TEST_CONFIG = { codec: 'h264', widthPx: 2560, heightPx: 1600, fps: 60 } as const;
 

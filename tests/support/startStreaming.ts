@@ -1,17 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pairedScenario } from '../../dev/scenarios/pairing';
 
-import { advanceTime, advanceUntil, renderApp, type RenderOptions } from './renderApp';
+import {
+  advanceTime,
+  advanceUntil,
+  fireLayoutEvent,
+  renderApp,
+  type RenderOptions,
+} from './renderApp';
 
 export function waitForPicture() {
   return advanceUntil(() => screen.queryByTestId('video-viewport') !== null);
 }
 
 export function layOutDisplay(width: number, height: number) {
-  fireEvent(screen.getByTestId('display'), 'layout', {
-    nativeEvent: { layout: { x: 0, y: 0, width, height } },
-  });
+  fireLayoutEvent(screen.getByTestId('display'), width, height);
 }
 
 /** Starts the app, by default for a free user with a paired Mac, and waits for the picture. */

@@ -9,7 +9,8 @@ import { StoresProvider } from '@/providers/StoresProvider';
 import { packPointerSamples } from '../../dev/packPointerSamples';
 import { seedPairing, seedPreferences } from '../../dev/seedStorage';
 
-import { advanceTimers, launchStores, startSimulation } from './launchStores';
+import { advanceTimers } from './advanceTimers';
+import { launchStores, startSimulation } from './launchStores';
 import type { Sample } from './pointerSamples';
 
 /** The props of an `InputLayer` over a picture that fills the screen. */

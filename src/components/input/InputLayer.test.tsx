@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { packPointerSamples } from '../../../dev/packPointerSamples';
-import { advanceTimers } from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import { createPenSample as pen } from '../../../tests/support/pointerSamples';
 import { INPUT_LAYER_PROPS, launchProStream } from '../../../tests/support/streamingInput';
 

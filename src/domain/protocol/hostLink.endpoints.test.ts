@@ -1,6 +1,6 @@
 import { nodeCrypto } from '../../../dev/nodeCrypto';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import {
-  advanceTimers,
   connectLink,
   connectPaired,
   createTabletProfile,

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import {
-  advanceTimers,
   connectLink,
   connectPaired,
   createTabletProfile,

@@ -1,8 +1,5 @@
-import {
-  advanceTimers,
-  connectPaired,
-  createTestHost,
-} from '../../../tests/support/protocolFixtures';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { connectPaired, createTestHost } from '../../../tests/support/protocolFixtures';
 import { startScriptedStream } from '../../../tests/support/scriptedHost';
 
 beforeEach(() => jest.useFakeTimers());

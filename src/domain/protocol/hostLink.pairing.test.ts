@@ -1,6 +1,6 @@
 import { createPenEvent } from '../../../dev/penEvent';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import {
-  advanceTimers,
   connectLink,
   connectPaired,
   createTestHost,

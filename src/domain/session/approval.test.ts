@@ -1,8 +1,8 @@
 import { base64 } from '@scure/base';
 
 import { seedPairing, seedPreferences } from '../../../dev/seedStorage';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import {
-  advanceTimers,
   launchStores,
   launchStreaming,
   startSimulation,

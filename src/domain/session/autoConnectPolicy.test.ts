@@ -1,7 +1,7 @@
 import { seedPairing } from '../../../dev/seedStorage';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import {
   addVisibleHost,
-  advanceTimers,
   launchPaired,
   launchStores,
   launchStreaming,

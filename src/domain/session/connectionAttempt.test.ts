@@ -1,4 +1,5 @@
-import { advanceTimers, launchPaired, recordDialTimes } from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { launchPaired, recordDialTimes } from '../../../tests/support/launchStores';
 
 /** Launches and waits for auto-connect's first dial, 2 s later, which is refused at once. */
 async function launchRefused() {

@@ -1,9 +1,5 @@
-import {
-  addVisibleHost,
-  advanceTimers,
-  launchStores,
-  startSimulation,
-} from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { addVisibleHost, launchStores, startSimulation } from '../../../tests/support/launchStores';
 
 function getBrowserState({ stores }) {
   return stores.discoveredHosts.getState();

@@ -1,10 +1,6 @@
 import { seedPairing } from '../../../dev/seedStorage';
-import {
-  addVisibleHost,
-  advanceTimers,
-  launchStores,
-  startSimulation,
-} from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { addVisibleHost, launchStores, startSimulation } from '../../../tests/support/launchStores';
 
 async function launchWithSameNameHost({ isPairedHostRunning = false } = {}) {
   const simulation = await startSimulation();

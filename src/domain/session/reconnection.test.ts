@@ -1,8 +1,5 @@
-import {
-  advanceTimers,
-  launchStreaming,
-  recordDialTimes,
-} from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { launchStreaming, recordDialTimes } from '../../../tests/support/launchStores';
 
 /** Streams, then cuts the network just as the Mac's last byte arrives. */
 async function launchBlackholed() {

@@ -1,7 +1,7 @@
 import { seedPairing, seedPreferences } from '../../../dev/seedStorage';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import {
   addVisibleHost,
-  advanceTimers,
   launchPaired,
   launchStores,
   recordDialTimes,

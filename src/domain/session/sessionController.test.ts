@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { seedPairing } from '../../../dev/seedStorage';
-import { advanceTimers, launchStores, startSimulation } from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { launchStores, startSimulation } from '../../../tests/support/launchStores';
 
 const ACTIONS = {
   tapHost: (app) => app.controller.connectToHost(app.fakeHost.fingerprint),

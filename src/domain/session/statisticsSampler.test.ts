@@ -1,4 +1,5 @@
-import { advanceTimers, launchStreaming } from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { launchStreaming } from '../../../tests/support/launchStores';
 
 test('measures the rate of decoded frames, not of the stream', async () => {
   const app = await launchStreaming();

@@ -1,5 +1,6 @@
 import { createPenEvent } from '../../../dev/penEvent';
-import { advanceTimers, launchPaired, launchStreaming } from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { launchPaired, launchStreaming } from '../../../tests/support/launchStores';
 import { encodeRecord } from '../protocol/records';
 
 const PEN_BEGIN = createPenEvent({ phase: 'begin' });

@@ -1,5 +1,5 @@
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import {
-  advanceTimers,
   launchPaired,
   launchStreaming,
   recordDialTimes,

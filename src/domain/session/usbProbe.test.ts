@@ -1,5 +1,6 @@
 import { seedPairing } from '../../../dev/seedStorage';
-import { advanceTimers, launchStores, startSimulation } from '../../../tests/support/launchStores';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { launchStores, startSimulation } from '../../../tests/support/launchStores';
 
 async function launchWithCable({ isPro = true, isPaired = true } = {}) {
   const simulation = await startSimulation();

@@ -1,9 +1,6 @@
+import { advanceTimers } from '../../../tests/support/advanceTimers';
 import { createHostWithoutWindow } from '../../../tests/support/faultyHosts';
-import {
-  advanceTimers,
-  connectPaired,
-  createTestHost,
-} from '../../../tests/support/protocolFixtures';
+import { connectPaired, createTestHost } from '../../../tests/support/protocolFixtures';
 import { startScriptedStream } from '../../../tests/support/scriptedHost';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,8 +1,5 @@
-import {
-  advanceTimers,
-  connectPaired,
-  createTestHost,
-} from '../../../tests/support/protocolFixtures';
+import { advanceTimers } from '../../../tests/support/advanceTimers';
+import { connectPaired, createTestHost } from '../../../tests/support/protocolFixtures';
 import { createFrame, startScriptedStream, TEST_CONFIG } from '../../../tests/support/scriptedHost';
 import { concatBytes } from '../protocol/bytes';
 import { encodeControlMessage } from '../protocol/controlMessages';

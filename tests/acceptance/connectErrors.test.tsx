@@ -32,14 +32,14 @@ test.each([
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
-test('says so when the Mac ends the stream', async () => {
+test('reports that the Mac ended the stream', async () => {
   const { fakeHost } = await startStreaming();
   fakeHost.endSession();
   await advanceTime(500);
   expect(screen.getByText('Ended on the Mac')).toBeOnTheScreen();
 });
 
-test('says so when no decoder accepts the stream', async () => {
+test('reports that no decoder accepts the stream', async () => {
   const { fakeDecoder } = await renderApp({ scenario: pairedScenario });
   fakeDecoder.setRejectingConfigs(true);
   await advanceTime(6000);

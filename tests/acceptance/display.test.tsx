@@ -147,7 +147,7 @@ test('does not mention Accessibility to a free user, who sends no input', async 
   expect(screen.queryByText('Allow Accessibility on your Mac')).toBeNull();
 });
 
-test('says that Pro has ended when it expires mid-stream', async () => {
+test('reports that Pro has ended when it expires mid-stream', async () => {
   const { fakeBilling } = await startStreaming({ scenario: displayScenarios['paired-pro'] });
   fakeBilling.expireSubscription();
   await advanceTime(100);

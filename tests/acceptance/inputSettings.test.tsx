@@ -74,7 +74,7 @@ describe('the options', () => {
 });
 
 describe('the test canvas', () => {
-  test('replaces its invitation with a free user’s ink', async () => {
+  test('replaces its empty state with a free user’s ink', async () => {
     await openStylusSettings();
     expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
     await sendToSurface([pen('down', 0), pen('move', 5, { xPx: 240 })]);
@@ -103,11 +103,16 @@ describe('the test canvas', () => {
     expect(screen.getByText('Hovering')).toBeOnTheScreen();
   });
 
-  test('says for a moment that it ignored a palm, and draws nothing for it', async () => {
+  test('draws nothing for a rejected palm', async () => {
+    await openStylusSettings();
+    await sendToSurface([pen('hoverEnter', 0), ...createTap(10, ON_SURFACE)]);
+    expect(countInkChunks()).toBe(0);
+  });
+
+  test('reports a rejected palm for 2.5 s', async () => {
     await openStylusSettings();
     await sendToSurface([pen('hoverEnter', 0), ...createTap(10, ON_SURFACE)]);
     expect(screen.getByText('Palm ignored')).toBeOnTheScreen();
-    expect(countInkChunks()).toBe(0);
 
     await advanceTime(2500);
     expect(screen.queryByText('Palm ignored')).toBeNull();

@@ -78,7 +78,7 @@ test('keeps the screen awake while it awaits approval', async () => {
   expect(fakeSystemUi.isKeptAwake).toBe(true);
 });
 
-test('reports a timeout when nobody approves within 60 s', async () => {
+test('reports a timeout when there is no approval within 60 s', async () => {
   await renderApp();
   await openApprovalSheet();
   await advanceTime(60_000);

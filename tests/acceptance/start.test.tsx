@@ -7,9 +7,14 @@ function expectConnectScreen() {
   expect(screen.getByRole('heading', { name: 'Connect' })).toBeOnTheScreen();
 }
 
-test('locks landscape and hides the splash screen once loaded', async () => {
+test('locks landscape', async () => {
   const { fakeSystemUi } = await renderApp();
-  expect(fakeSystemUi).toMatchObject({ isLandscapeLocked: true, isSplashVisible: false });
+  expect(fakeSystemUi.isLandscapeLocked).toBe(true);
+});
+
+test('hides the splash screen once loaded', async () => {
+  const { fakeSystemUi } = await renderApp();
+  expect(fakeSystemUi.isSplashVisible).toBe(false);
 });
 
 test('keeps the splash screen while storage has not answered', async () => {

@@ -16,7 +16,7 @@ async function openSheet(page: Page) {
   return sheet;
 }
 
-test('the second tap of a double tap leaves the sheet that the first one opened', async ({
+test('the second tap of a double tap does not close the sheet that the first one opened', async ({
   page,
 }) => {
   const sheet = await openSheet(page);

@@ -23,33 +23,43 @@ export function changeJson(changes: object): Rewrite {
   };
 }
 
-function applyRewrite(typeByte: number, rewrite: Rewrite, plaintext: Uint8Array, ad: Uint8Array) {
-  return ad.length === 0 && plaintext[0] === typeByte ? rewrite(plaintext) : plaintext;
+function applyRewrite(
+  typeByte: number,
+  rewrite: Rewrite,
+  plaintext: Uint8Array,
+  associatedData: Uint8Array,
+) {
+  return associatedData.length === 0 && plaintext[0] === typeByte ? rewrite(plaintext) : plaintext;
 }
 
 /** Returns a simulated Mac whose outgoing messages of `type` are rewritten before encryption. */
 export function createHostThatSends(type: MessageType, rewrite: Rewrite) {
-  const encryptAesGcm = (key, nonce, ad, plaintext) =>
+  const encryptAesGcm = (key, nonce, associatedData, plaintext) =>
     nodeCrypto.encryptAesGcm(
       key,
       nonce,
-      ad,
-      applyRewrite(MESSAGE_TYPE_BYTES[type], rewrite, plaintext, ad),
+      associatedData,
+      applyRewrite(MESSAGE_TYPE_BYTES[type], rewrite, plaintext, associatedData),
     );
   return createTestHost({ crypto: { ...nodeCrypto, encryptAesGcm } });
 }
 
 /** Returns a simulated Mac whose incoming messages of `typeByte` are rewritten after decryption. */
 export function createHostThatReads(typeByte: number, rewrite: Rewrite) {
-  const decryptAesGcm = (key, nonce, ad, ciphertext) =>
-    applyRewrite(typeByte, rewrite, nodeCrypto.decryptAesGcm(key, nonce, ad, ciphertext), ad);
+  const decryptAesGcm = (key, nonce, associatedData, ciphertext) =>
+    applyRewrite(
+      typeByte,
+      rewrite,
+      nodeCrypto.decryptAesGcm(key, nonce, associatedData, ciphertext),
+      associatedData,
+    );
   return createTestHost({ crypto: { ...nodeCrypto, decryptAesGcm } });
 }
 
 /** Returns a simulated Mac that passes each `hello` to `rewrite` before it acts on it. */
 export function createHostThatReadsHello(rewrite: (hello, host) => object) {
-  function decryptAesGcm(key, nonce, ad, ciphertext) {
-    const plaintext = nodeCrypto.decryptAesGcm(key, nonce, ad, ciphertext);
+  function decryptAesGcm(key, nonce, associatedData, ciphertext) {
+    const plaintext = nodeCrypto.decryptAesGcm(key, nonce, associatedData, ciphertext);
     const text = new TextDecoder().decode(plaintext);
     return text.startsWith('{"deviceId"') ? encodeJson(rewrite(JSON.parse(text), host)) : plaintext;
   }
@@ -84,9 +94,9 @@ export function createHostWithoutWindow() {
 }
 
 export function createHostThatIgnoresTags() {
-  function decryptAesGcm(key, nonce, ad, ciphertext) {
+  function decryptAesGcm(key, nonce, associatedData, ciphertext) {
     try {
-      return nodeCrypto.decryptAesGcm(key, nonce, ad, ciphertext);
+      return nodeCrypto.decryptAesGcm(key, nonce, associatedData, ciphertext);
     } catch {
       return dropMessage(ciphertext);
     }

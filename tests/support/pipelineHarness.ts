@@ -38,7 +38,7 @@ export function createPipelineHarness(settings: Partial<InputSettings> = {}) {
     pipeline.configure({ ...FULL_SCREEN_SETTINGS, ...settings, ...changes });
   }
   /** Each argument is one MotionEvent: a sample, or an array of them. */
-  function feed(...batches: (Sample | Sample[])[]) {
+  function feedBatches(...batches: (Sample | Sample[])[]) {
     for (const batch of batches) pipeline.handleBatch(packPointerSamples([batch].flat()));
   }
 
@@ -48,7 +48,7 @@ export function createPipelineHarness(settings: Partial<InputSettings> = {}) {
     pipeline,
     events,
     configure,
-    feed,
+    feedBatches,
     getSummary: () => describeEvents(events),
   };
 }

@@ -32,7 +32,7 @@ function createGateHarness(initialChanges = {}) {
     sendInput,
     onLockedInput,
     onOverlayGesture,
-    feed: (...samples) =>
+    feedBatches: (...samples) =>
       samples.forEach((sample) => gate.pipeline.handleBatch(packPointerSamples([sample]))),
     getSummary: () => describeEvents(sendInput.mock.calls.flat(2)),
   };
@@ -40,49 +40,49 @@ function createGateHarness(initialChanges = {}) {
 
 describe.each(CLOSING_CHANGES)('with %j', (change) => {
   test('sends nothing', () => {
-    const { feed, sendInput } = createGateHarness(change);
-    feed(...createTap(0), pen('hoverMove', 100), pen('down', 110), pen('up', 120));
+    const { feedBatches, sendInput } = createGateHarness(change);
+    feedBatches(...createTap(0), pen('hoverMove', 100), pen('down', 110), pen('up', 120));
     jest.runAllTimers();
     expect(sendInput).not.toHaveBeenCalled();
   });
 
   test('releases a stroke with one cancel', () => {
-    const { gate, feed, getSummary } = createGateHarness();
-    feed(pen('down', 0));
+    const { gate, feedBatches, getSummary } = createGateHarness();
+    feedBatches(pen('down', 0));
     gate.setConditions({ ...OPEN, ...change });
-    feed(pen('move', 10), pen('up', 20));
+    feedBatches(pen('move', 10), pen('up', 20));
     jest.runAllTimers();
     expect(getSummary()).toEqual(['pen begin', 'pen cancel']);
   });
 
   test('never sends a contact that began before the gate opened', () => {
-    const { gate, feed, sendInput } = createGateHarness(change);
-    feed(pen('down', 0));
+    const { gate, feedBatches, sendInput } = createGateHarness(change);
+    feedBatches(pen('down', 0));
     gate.setConditions(OPEN);
-    feed(pen('move', 10), pen('up', 20));
+    feedBatches(pen('move', 10), pen('up', 20));
     jest.runAllTimers();
     expect(sendInput).not.toHaveBeenCalled();
   });
 
   test('recognizes the overlay gestures', () => {
-    const { feed, onOverlayGesture } = createGateHarness(change);
-    feed(...createThreeFingerTap(0), ...createEdgeSwipe(1000));
+    const { feedBatches, onOverlayGesture } = createGateHarness(change);
+    feedBatches(...createThreeFingerTap(0), ...createEdgeSwipe(1000));
     expect(onOverlayGesture).toHaveBeenCalledTimes(2);
   });
 });
 
 test('keeps a stroke going when the conditions are set again unchanged', () => {
-  const { gate, feed, getSummary } = createGateHarness();
-  feed(pen('down', 0));
+  const { gate, feedBatches, getSummary } = createGateHarness();
+  feedBatches(pen('down', 0));
   gate.setConditions(OPEN);
-  feed(pen('up', 20));
+  feedBatches(pen('up', 20));
   expect(getSummary()).toEqual(['pen begin', 'pen end']);
 });
 
 test('releases once when the write itself interrupts the session', () => {
-  const { gate, feed, sendInput, getSummary } = createGateHarness();
+  const { gate, feedBatches, sendInput, getSummary } = createGateHarness();
   sendInput.mockImplementationOnce(() => gate.pipeline.release());
-  feed(pen('down', 0), pen('move', 10));
+  feedBatches(pen('down', 0), pen('move', 10));
   expect(getSummary()).toEqual(['pen begin', 'pen cancel']);
 });
 
@@ -91,8 +91,8 @@ describe('for a free user', () => {
     ['a tap', createTap(0)],
     ['a stroke', [pen('down', 0), pen('move', 5), pen('up', 10)]],
   ])('reports %s as locked input, once', (_, samples) => {
-    const { feed, onLockedInput } = createGateHarness({ isPro: false });
-    feed(...samples);
+    const { feedBatches, onLockedInput } = createGateHarness({ isPro: false });
+    feedBatches(...samples);
     expect(onLockedInput).toHaveBeenCalledTimes(1);
   });
 
@@ -102,15 +102,15 @@ describe('for a free user', () => {
     ['a three-finger tap', createThreeFingerTap(0)],
     ['an edge swipe', createEdgeSwipe(0)],
   ])('does not report %s as locked input', (_, samples) => {
-    const { feed, onLockedInput } = createGateHarness({ isPro: false });
-    feed(...samples);
+    const { feedBatches, onLockedInput } = createGateHarness({ isPro: false });
+    feedBatches(...samples);
     jest.runAllTimers();
     expect(onLockedInput).not.toHaveBeenCalled();
   });
 
   test('does not report a tap under the open overlay', () => {
-    const { feed, onLockedInput } = createGateHarness({ isPro: false, isCovered: true });
-    feed(...createTap(0));
+    const { feedBatches, onLockedInput } = createGateHarness({ isPro: false, isCovered: true });
+    feedBatches(...createTap(0));
     expect(onLockedInput).not.toHaveBeenCalled();
   });
 });

@@ -14,8 +14,8 @@ const CANCELLED_DRAG = ['touch begin', 'touch move', 'touch cancel'];
 const SECOND_POINTER = { pointerId: 1, ...getOffsetPosition(40) };
 
 function summarizeBatches(...batches) {
-  const { feed, getSummary } = createPipelineHarness();
-  feed(...batches);
+  const { feedBatches, getSummary } = createPipelineHarness();
+  feedBatches(...batches);
   return getSummary();
 }
 
@@ -86,10 +86,10 @@ describe('a cancel with no tool type, as a parent view synthesizes it', () => {
 
 describe('after a release during a stroke', () => {
   function getTouchSummaryAfterRelease(...batches) {
-    const { feed, pipeline, getSummary } = createPipelineHarness();
-    feed(pen('down', 0));
+    const { feedBatches, pipeline, getSummary } = createPipelineHarness();
+    feedBatches(pen('down', 0));
     pipeline.release();
-    feed(...batches);
+    feedBatches(...batches);
     return getSummary().filter((entry) => entry.startsWith('touch'));
   }
 
@@ -104,14 +104,14 @@ describe('after a release during a stroke', () => {
 
 describe.each([NaN, Infinity])('a sample at x = %d', (xPx) => {
   test('does not pull a stroke to the edge', () => {
-    const { feed, events } = createPipelineHarness();
-    feed(pen('down', 0), pen('move', 5, { xPx }), pen('move', 10));
+    const { feedBatches, events } = createPipelineHarness();
+    feedBatches(pen('down', 0), pen('move', 5, { xPx }), pen('move', 10));
     expect(events.map(({ x }) => x)).toEqual([0.5, 0.5]);
   });
 
   test('releases a stroke at its last position when it is the up', () => {
-    const { feed, events } = createPipelineHarness();
-    feed(pen('down', 0), pen('up', 5, { xPx }));
+    const { feedBatches, events } = createPipelineHarness();
+    feedBatches(pen('down', 0), pen('up', 5, { xPx }));
     expect(events[1]).toMatchObject({ phase: 'cancel', x: 0.5 });
   });
 

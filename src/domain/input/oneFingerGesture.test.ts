@@ -6,15 +6,15 @@ import {
 } from '../../../tests/support/pointerSamples';
 
 test('sends nothing while a finger rests', () => {
-  const { feed, events } = createPipelineHarness();
-  feed(finger('down', 0), finger('move', 3000, getOffsetPosition(1.9)));
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(finger('down', 0), finger('move', 3000, getOffsetPosition(1.9)));
   jest.runAllTimers();
   expect(events).toEqual([]);
 });
 
 test('clicks at the landing point when a finger lifts', () => {
-  const { feed, events } = createPipelineHarness();
-  feed(finger('down', 0), finger('up', 60, getOffsetPosition(1)));
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(finger('down', 0), finger('up', 60, getOffsetPosition(1)));
   const click = { type: 'touch', x: 0.5, y: 0.5, button: 'primary', clickCount: 1 };
   expect(events).toMatchObject([
     { ...click, phase: 'begin', t: 0 },
@@ -23,8 +23,8 @@ test('clicks at the landing point when a finger lifts', () => {
 });
 
 test('counts a double tap', () => {
-  const { feed, events } = createPipelineHarness();
-  feed(...createTap(0), ...createTap(200, getOffsetPosition(2)));
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(...createTap(0), ...createTap(200, getOffsetPosition(2)));
   expect(events.map(({ clickCount }) => clickCount)).toEqual([1, 1, 2, 2]);
 });
 
@@ -32,15 +32,15 @@ test.each([
   [499, 'primary'],
   [500, 'secondary'],
 ])('clicks after %d ms at rest with the %s button', (timeMs, button) => {
-  const { feed, events } = createPipelineHarness();
-  feed(finger('down', 0), finger('up', timeMs));
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(finger('down', 0), finger('up', timeMs));
   expect(events).toMatchObject([{ button }, { button }]);
 });
 
 test('drags from the landing point once the finger has moved 2 mm', () => {
-  const { feed, events } = createPipelineHarness();
+  const { feedBatches, events } = createPipelineHarness();
   const position = getOffsetPosition(2.1);
-  feed(finger('down', 0), finger('move', 800, position));
+  feedBatches(finger('down', 0), finger('move', 800, position));
   expect(events).toMatchObject([
     { phase: 'begin', x: 0.5, button: 'primary' },
     { phase: 'move', x: expect.closeTo(position.xPx / 2560, 5) },
@@ -48,20 +48,20 @@ test('drags from the landing point once the finger has moved 2 mm', () => {
 });
 
 test('withholds a drag for 150 ms, then sends its whole path', () => {
-  const { feed, events } = createPipelineHarness();
-  feed(
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(
     finger('down', 0),
     finger('move', 50, getOffsetPosition(5)),
     finger('move', 150, getOffsetPosition(10)),
   );
   expect(events).toEqual([]);
-  feed(finger('move', 158, getOffsetPosition(11)));
+  feedBatches(finger('move', 158, getOffsetPosition(11)));
   expect(events.map(({ t }) => t)).toEqual([0, 50, 150, 158]);
 });
 
 test('begins a withheld drag on time when the finger has stopped', () => {
-  const { feed, getSummary } = createPipelineHarness();
-  feed(finger('down', 0), finger('move', 50, getOffsetPosition(5)));
+  const { feedBatches, getSummary } = createPipelineHarness();
+  feedBatches(finger('down', 0), finger('move', 50, getOffsetPosition(5)));
   jest.advanceTimersByTime(100);
   expect(getSummary()).toEqual([]);
   jest.advanceTimersByTime(1);
@@ -69,8 +69,8 @@ test('begins a withheld drag on time when the finger has stopped', () => {
 });
 
 test('sends a flick that lifts within 150 ms as a drag', () => {
-  const { feed, getSummary } = createPipelineHarness();
-  feed(
+  const { feedBatches, getSummary } = createPipelineHarness();
+  feedBatches(
     finger('down', 0),
     finger('move', 40, getOffsetPosition(8)),
     finger('up', 80, getOffsetPosition(16)),
@@ -80,22 +80,22 @@ test('sends a flick that lifts within 150 ms as a drag', () => {
 });
 
 test('ignores a finger that lands in the letterbox until it lifts', () => {
-  const { feed, events } = createPipelineHarness(LETTERBOXED);
-  feed(finger('down', 0, { yPx: 40 }), finger('move', 300), finger('up', 400));
+  const { feedBatches, events } = createPipelineHarness(LETTERBOXED);
+  feedBatches(finger('down', 0, { yPx: 40 }), finger('move', 300), finger('up', 400));
   expect(events).toEqual([]);
 });
 
 test('clicks while a thumb rests in the letterbox', () => {
-  const { feed, getSummary } = createPipelineHarness(LETTERBOXED);
+  const { feedBatches, getSummary } = createPipelineHarness(LETTERBOXED);
   const tap = ['pointerDown', 'pointerUp'].map((action) => finger(action, 900, { pointerId: 1 }));
-  feed(finger('down', 0, { yPx: 1580 }), ...tap);
+  feedBatches(finger('down', 0, { yPx: 1580 }), ...tap);
   expect(getSummary()).toEqual(['touch begin', 'touch end']);
 });
 
 test('does not click for a finger that was down during a release', () => {
-  const { feed, pipeline, events } = createPipelineHarness();
-  feed(finger('down', 0));
+  const { feedBatches, pipeline, events } = createPipelineHarness();
+  feedBatches(finger('down', 0));
   pipeline.release();
-  feed(finger('up', 60));
+  feedBatches(finger('up', 60));
   expect(events).toEqual([]);
 });

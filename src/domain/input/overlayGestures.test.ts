@@ -12,10 +12,10 @@ const NOTHING = { overlayCount: 0, summary: [] };
 
 /** Plays `samples` in real time, so that the hold's timer takes part. */
 function playSamples(samples, settings) {
-  const { feed, onOverlayGesture, getSummary } = createPipelineHarness(settings);
+  const { feedBatches, onOverlayGesture, getSummary } = createPipelineHarness(settings);
   for (const sample of samples) {
     jest.advanceTimersByTime(sample.timeMs - performance.now());
-    feed(sample);
+    feedBatches(sample);
   }
   jest.runAllTimers();
   return { overlayCount: onOverlayGesture.mock.calls.length, summary: getSummary() };

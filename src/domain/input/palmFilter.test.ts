@@ -13,8 +13,8 @@ const getSizeFields = (sizeMm) => ({ touchMajorPx: sizeMm * PIXELS_PER_MM });
 const createDragStart = () => [finger('down', 0), finger('move', 200, getOffsetPosition(10))];
 
 function getTouchSummary(samples, settings) {
-  const { feed, getSummary } = createPipelineHarness(settings);
-  feed(...samples);
+  const { feedBatches, getSummary } = createPipelineHarness(settings);
+  feedBatches(...samples);
   jest.runAllTimers();
   return getSummary().filter((entry) => !entry.startsWith('pen'));
 }
@@ -36,10 +36,10 @@ describe('near the pen', () => {
   });
 
   test('judges a late batch by its sample time', () => {
-    const { feed, getSummary } = createPipelineHarness();
-    feed(...penLeavingAtZero);
+    const { feedBatches, getSummary } = createPipelineHarness();
+    feedBatches(...penLeavingAtZero);
     jest.advanceTimersByTime(5000);
-    feed(...createTap(499));
+    feedBatches(...createTap(499));
     expect(getSummary()).toEqual(['pen hover', 'pen exit']);
   });
 
@@ -140,7 +140,7 @@ describe('system cancels', () => {
 });
 
 test('reports a rejected palm once per contact', () => {
-  const { feed, onPalmRejected } = createPipelineHarness();
-  feed(finger('down', 0), pen('hoverEnter', 40), pen('hoverMove', 45), finger('move', 50));
+  const { feedBatches, onPalmRejected } = createPipelineHarness();
+  feedBatches(finger('down', 0), pen('hoverEnter', 40), pen('hoverMove', 45), finger('move', 50));
   expect(onPalmRejected).toHaveBeenCalledTimes(1);
 });

@@ -6,15 +6,15 @@ import { MotionToolType } from './rawPointerSample';
 const ERASER = { toolType: MotionToolType.eraser };
 
 test('reports hover with tilt and no pressure', () => {
-  const { feed, events } = createPipelineHarness();
-  feed(pen('hoverEnter', 0, { tiltRad: Math.PI / 6 }));
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(pen('hoverEnter', 0, { tiltRad: Math.PI / 6 }));
   expect(events).toMatchObject([{ phase: 'hover', pressure: 0, tiltY: expect.closeTo(30) }]);
 });
 
 test('sends no exit inside Android’s hover exit, down, up, hover enter', () => {
-  const { feed, getSummary } = createPipelineHarness();
+  const { feedBatches, getSummary } = createPipelineHarness();
   for (const action of ['hoverMove', 'hoverExit', 'down', 'move', 'up', 'hoverEnter']) {
-    feed(pen(action, performance.now()));
+    feedBatches(pen(action, performance.now()));
     jest.advanceTimersByTime(49);
   }
   expect(getSummary()).toEqual(['pen hover', 'pen begin', 'pen move', 'pen end', 'pen hover']);
@@ -24,8 +24,8 @@ test.each([
   ['a hover exit', ['hoverMove', 'hoverExit']],
   ['an up', ['down', 'up']],
 ])('sends exit 50 ms after %s', (_, actions) => {
-  const { feed, getSummary } = createPipelineHarness();
-  feed(...actions.map((action) => pen(action, 0)));
+  const { feedBatches, getSummary } = createPipelineHarness();
+  feedBatches(...actions.map((action) => pen(action, 0)));
   jest.advanceTimersByTime(49);
   expect(getSummary()).not.toContain('pen exit');
   jest.advanceTimersByTime(1);
@@ -33,10 +33,10 @@ test.each([
 });
 
 test('sends exit 2 s after the last hover sample when no hover exit arrives', () => {
-  const { feed, getSummary } = createPipelineHarness();
-  feed(pen('hoverEnter', 0));
+  const { feedBatches, getSummary } = createPipelineHarness();
+  feedBatches(pen('hoverEnter', 0));
   jest.advanceTimersByTime(1500);
-  feed(pen('hoverMove', 1500));
+  feedBatches(pen('hoverMove', 1500));
   jest.advanceTimersByTime(1999);
   expect(getSummary()).not.toContain('pen exit');
   jest.advanceTimersByTime(1);
@@ -44,22 +44,26 @@ test('sends exit 2 s after the last hover sample when no hover exit arrives', ()
 });
 
 test('never times out a pen that rests in contact', () => {
-  const { feed, getSummary } = createPipelineHarness();
-  feed(pen('hoverMove', 0), pen('down', 5), pen('hoverExit', 6));
+  const { feedBatches, getSummary } = createPipelineHarness();
+  feedBatches(pen('hoverMove', 0), pen('down', 5), pen('hoverExit', 6));
   jest.advanceTimersByTime(60_000);
   expect(getSummary()).toEqual(['pen hover', 'pen begin']);
 });
 
 test('sends exit once when the pen hovers into the letterbox', () => {
-  const { feed, getSummary } = createPipelineHarness(LETTERBOXED);
-  feed(pen('hoverMove', 0), pen('hoverMove', 5, { yPx: 40 }), pen('hoverMove', 10, { yPx: 30 }));
+  const { feedBatches, getSummary } = createPipelineHarness(LETTERBOXED);
+  feedBatches(
+    pen('hoverMove', 0),
+    pen('hoverMove', 5, { yPx: 40 }),
+    pen('hoverMove', 10, { yPx: 30 }),
+  );
   jest.runAllTimers();
   expect(getSummary()).toEqual(['pen hover', 'pen exit']);
 });
 
 test('sends strokes and their exit, but no hover, with the hover cursor off', () => {
-  const { feed, getSummary } = createPipelineHarness({ hoverCursor: false });
-  feed(
+  const { feedBatches, getSummary } = createPipelineHarness({ hoverCursor: false });
+  feedBatches(
     ...['hoverEnter', 'hoverExit', 'down', 'up', 'hoverEnter', 'hoverExit'].map((action) =>
       pen(action, 0),
     ),
@@ -69,8 +73,8 @@ test('sends strokes and their exit, but no hover, with the hover cursor off', ()
 });
 
 test('sends exit for the pen before the eraser’s events', () => {
-  const { feed, events } = createPipelineHarness();
-  feed(pen('hoverMove', 0), pen('hoverMove', 5, ERASER), pen('down', 10, ERASER));
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(pen('hoverMove', 0), pen('hoverMove', 5, ERASER), pen('down', 10, ERASER));
   expect(events.map(({ toolType, phase }) => `${toolType} ${phase}`)).toEqual([
     'pen hover',
     'pen exit',
@@ -80,8 +84,8 @@ test('sends exit for the pen before the eraser’s events', () => {
 });
 
 test('splits a stroke in two when the tool changes during contact', () => {
-  const { feed, events } = createPipelineHarness();
-  feed(pen('down', 0), pen('move', 5, ERASER), pen('up', 10, ERASER));
+  const { feedBatches, events } = createPipelineHarness();
+  feedBatches(pen('down', 0), pen('move', 5, ERASER), pen('up', 10, ERASER));
   expect(events.map(({ toolType, phase }) => `${toolType} ${phase}`)).toEqual([
     'pen begin',
     'pen end',
@@ -92,8 +96,8 @@ test('splits a stroke in two when the tool changes during contact', () => {
 });
 
 test('sends exit and leaves no timer when released while hovering', () => {
-  const { feed, pipeline, getSummary } = createPipelineHarness();
-  feed(pen('hoverMove', 0));
+  const { feedBatches, pipeline, getSummary } = createPipelineHarness();
+  feedBatches(pen('hoverMove', 0));
   pipeline.release();
   expect(getSummary()).toEqual(['pen hover', 'pen exit']);
   expect(jest.getTimerCount()).toBe(0);

@@ -13,8 +13,8 @@ describe('samples', () => {
   );
 
   test('turns a MotionEvent with 3 historical samples into 4 events with their own values', () => {
-    const { feed, events } = createPipelineHarness();
-    feed(pen('down', 100), historicalBatch);
+    const { feedBatches, events } = createPipelineHarness();
+    feedBatches(pen('down', 100), historicalBatch);
     expect(events.slice(1)).toMatchObject(
       [1, 2, 3, 4].map((index) => ({
         phase: 'move',
@@ -27,24 +27,24 @@ describe('samples', () => {
   });
 
   test('delivers a batch in one call, with no timer', () => {
-    const { feed, onEvents } = createPipelineHarness();
-    feed(pen('down', 100), historicalBatch);
+    const { feedBatches, onEvents } = createPipelineHarness();
+    feedBatches(pen('down', 100), historicalBatch);
     expect(onEvents.mock.calls.map(([events]) => events.length)).toEqual([1, 4]);
     expect(jest.getTimerCount()).toBe(0);
   });
 
   test('ignores ACTION_BUTTON_PRESS inside a stroke', () => {
-    const { feed, getSummary } = createPipelineHarness();
-    feed(pen('down', 0), pen('move', 5, { action: 11 }), pen('up', 10));
+    const { feedBatches, getSummary } = createPipelineHarness();
+    feedBatches(pen('down', 0), pen('move', 5, { action: 11 }), pen('up', 10));
     expect(getSummary()).toEqual(['pen begin', 'pen end']);
   });
 
   test('applies a new pressure curve from the next stroke', () => {
-    const { feed, configure, events } = createPipelineHarness();
+    const { feedBatches, configure, events } = createPipelineHarness();
     const light = { pressure: 0.25 };
-    feed(pen('down', 0, light));
+    feedBatches(pen('down', 0, light));
     configure({ pressureCurve: 'firm' });
-    feed(pen('move', 5, light), pen('up', 10, light), pen('down', 900, light));
+    feedBatches(pen('move', 5, light), pen('up', 10, light), pen('down', 900, light));
     expect(events.map(({ pressure }) => pressure)).toEqual([
       0.25,
       0.25,
@@ -56,20 +56,20 @@ describe('samples', () => {
 
 describe('letterbox', () => {
   test('maps (1280, 80) to (0.5, 0) for a 1920 × 1080 stream', () => {
-    const { feed, events } = createPipelineHarness(LETTERBOXED);
-    feed(pen('down', 0, { xPx: 1280, yPx: 80 }));
+    const { feedBatches, events } = createPipelineHarness(LETTERBOXED);
+    feedBatches(pen('down', 0, { xPx: 1280, yPx: 80 }));
     expect(events).toMatchObject([{ x: 0.5, y: 0 }]);
   });
 
   test('ignores a contact that begins in the letterbox until it lifts', () => {
-    const { feed, events } = createPipelineHarness(LETTERBOXED);
-    feed(pen('down', 0, { yPx: 79 }), pen('move', 5), pen('up', 10), pen('down', 20));
+    const { feedBatches, events } = createPipelineHarness(LETTERBOXED);
+    feedBatches(pen('down', 0, { yPx: 79 }), pen('move', 5), pen('up', 10), pen('down', 20));
     expect(events).toMatchObject([{ phase: 'begin', t: 20 }]);
   });
 
   test('ends a stroke that lifts in the letterbox at the edge', () => {
-    const { feed, events } = createPipelineHarness(LETTERBOXED);
-    feed(pen('down', 0), pen('up', 10, { yPx: 1590 }));
+    const { feedBatches, events } = createPipelineHarness(LETTERBOXED);
+    feedBatches(pen('down', 0), pen('up', 10, { yPx: 1590 }));
     expect(events[1]).toMatchObject({ phase: 'end', y: 1 });
   });
 });
@@ -78,25 +78,25 @@ describe('release', () => {
   test.each([
     ['a release', ({ pipeline }) => pipeline.release()],
     ['a new picture rectangle', ({ configure }) => configure(LETTERBOXED)],
-    ['a system cancel', ({ feed }) => feed(pen('cancel', 5))],
+    ['a system cancel', ({ feedBatches }) => feedBatches(pen('cancel', 5))],
   ])('cancels once on %s and ignores the rest of the contact', (_, interrupt) => {
     const harness = createPipelineHarness();
-    harness.feed(pen('down', 0));
+    harness.feedBatches(pen('down', 0));
     interrupt(harness);
-    harness.feed(pen('move', 10), pen('up', 20));
+    harness.feedBatches(pen('move', 10), pen('up', 20));
     jest.runAllTimers();
     expect(harness.getSummary()).toEqual(['pen begin', 'pen cancel']);
   });
 
   test('cancels a stroke whose up was lost when the next one begins', () => {
-    const { feed, getSummary } = createPipelineHarness();
-    feed(pen('down', 0), pen('down', 900));
+    const { feedBatches, getSummary } = createPipelineHarness();
+    feedBatches(pen('down', 0), pen('down', 900));
     expect(getSummary()).toEqual(['pen begin', 'pen cancel', 'pen begin']);
   });
 
   test('ends a stroke whose up was lost when the pen hovers', () => {
-    const { feed, getSummary } = createPipelineHarness();
-    feed(pen('down', 0), pen('hoverMove', 10));
+    const { feedBatches, getSummary } = createPipelineHarness();
+    feedBatches(pen('down', 0), pen('hoverMove', 10));
     expect(getSummary()).toEqual(['pen begin', 'pen end', 'pen hover']);
   });
 });
@@ -106,20 +106,20 @@ describe('side button', () => {
     ['BUTTON_STYLUS_PRIMARY', MotionButton.stylusPrimary],
     ['BUTTON_SECONDARY', MotionButton.secondary],
   ])('makes the whole stroke secondary when %s is held at contact', (_, buttonState) => {
-    const { feed, events } = createPipelineHarness();
-    feed(pen('down', 0, { buttonState }), pen('move', 5), pen('up', 10));
+    const { feedBatches, events } = createPipelineHarness();
+    feedBatches(pen('down', 0, { buttonState }), pen('move', 5), pen('up', 10));
     expect(events.map(({ button }) => button)).toEqual(['secondary', 'secondary', 'secondary']);
   });
 
   test('keeps a stroke primary when the button is pressed midway', () => {
-    const { feed, events } = createPipelineHarness();
-    feed(pen('down', 0), pen('move', 5, { buttonState: MotionButton.stylusPrimary }));
+    const { feedBatches, events } = createPipelineHarness();
+    feedBatches(pen('down', 0), pen('move', 5, { buttonState: MotionButton.stylusPrimary }));
     expect(events[1].button).toBe('primary');
   });
 
   test('reads Samsung’s codes 211, 213 and 212 as a secondary down, move and up', () => {
-    const { feed, events } = createPipelineHarness();
-    feed(...[211, 213, 212].map((action, index) => pen('move', index, { action })));
+    const { feedBatches, events } = createPipelineHarness();
+    feedBatches(...[211, 213, 212].map((action, index) => pen('move', index, { action })));
     expect(events).toMatchObject(
       ['begin', 'move', 'end'].map((phase) => ({ phase, button: 'secondary' })),
     );
@@ -133,8 +133,8 @@ describe('click count', () => {
   ];
 
   function getClickCounts(...samples) {
-    const { feed, events } = createPipelineHarness();
-    feed(...samples.flat());
+    const { feedBatches, events } = createPipelineHarness();
+    feedBatches(...samples.flat());
     return events.filter(({ phase }) => phase === 'end').map(({ clickCount }) => clickCount);
   }
 

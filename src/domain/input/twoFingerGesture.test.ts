@@ -18,13 +18,13 @@ function createPair(timeMs, { spanMm = 20, rightMm = 0, downMm = 0 }, secondActi
 
 function landTwoFingers() {
   const harness = createPipelineHarness();
-  harness.feed(finger('down', 0, getOffsetPosition(-10)), createPair(20, {}, 'pointerDown'));
+  harness.feedBatches(finger('down', 0, getOffsetPosition(-10)), createPair(20, {}, 'pointerDown'));
   return harness;
 }
 
 test('begins a scroll at the midpoint of the fingers', () => {
-  const { feed, events } = landTwoFingers();
-  feed(createPair(200, { downMm: 10 }));
+  const { feedBatches, events } = landTwoFingers();
+  feedBatches(createPair(200, { downMm: 10 }));
   expect(events[0]).toMatchObject({
     type: 'scroll',
     phase: 'begin',
@@ -34,8 +34,8 @@ test('begins a scroll at the midpoint of the fingers', () => {
 });
 
 test('scrolls the content by the distance that the fingers moved', () => {
-  const { feed, events } = landTwoFingers();
-  feed(createPair(200, { downMm: 10 }), createPair(210, { downMm: 4, rightMm: 3 }));
+  const { feedBatches, events } = landTwoFingers();
+  feedBatches(createPair(200, { downMm: 10 }), createPair(210, { downMm: 4, rightMm: 3 }));
   expect(events.slice(1)).toMatchObject([
     {
       scrollDeltaX: expect.closeTo(0, 5),
@@ -49,14 +49,14 @@ test('scrolls the content by the distance that the fingers moved', () => {
 });
 
 test('scrolls, not pinches, when both fingers move along the line between them', () => {
-  const { feed, getSummary } = landTwoFingers();
-  feed([...createPair(200, { rightMm: 8 }), ...createPair(204, { rightMm: 16 })]);
+  const { feedBatches, getSummary } = landTwoFingers();
+  feedBatches([...createPair(200, { rightMm: 8 }), ...createPair(204, { rightMm: 16 })]);
   expect(getSummary()).toEqual(['scroll begin', 'scroll move', 'scroll move']);
 });
 
 test('reports each pinch scale relative to the previous event', () => {
-  const { feed, events } = landTwoFingers();
-  feed(createPair(200, { spanMm: 40 }), createPair(210, { spanMm: 30 }));
+  const { feedBatches, events } = landTwoFingers();
+  feedBatches(createPair(200, { spanMm: 40 }), createPair(210, { spanMm: 30 }));
   expect(events).toMatchObject(
     [1, 2, 0.75].map((scale) => ({
       type: 'pinch',
@@ -67,8 +67,8 @@ test('reports each pinch scale relative to the previous event', () => {
 });
 
 test('keeps the pinch scale finite when the fingers meet', () => {
-  const { feed, events } = landTwoFingers();
-  feed(createPair(200, { spanMm: 0 }), createPair(210, { spanMm: 20 }));
+  const { feedBatches, events } = landTwoFingers();
+  feedBatches(createPair(200, { spanMm: 0 }), createPair(210, { spanMm: 20 }));
   expect(events.map(({ pinchScale }) => pinchScale)).toEqual([
     1,
     expect.closeTo(0.25),
@@ -77,38 +77,38 @@ test('keeps the pinch scale finite when the fingers meet', () => {
 });
 
 test('stays a scroll when the fingers spread later', () => {
-  const { feed, events } = landTwoFingers();
-  feed(createPair(200, { downMm: 5 }), createPair(300, { downMm: 6, spanMm: 80 }));
+  const { feedBatches, events } = landTwoFingers();
+  feedBatches(createPair(200, { downMm: 5 }), createPair(300, { downMm: 6, spanMm: 80 }));
   expect(new Set(events.map(({ type }) => type))).toEqual(new Set(['scroll']));
 });
 
 test('sends nothing for 150 ms after the second finger lands', () => {
-  const { feed, events } = landTwoFingers();
-  feed(createPair(170, { downMm: 10 }));
+  const { feedBatches, events } = landTwoFingers();
+  feedBatches(createPair(170, { downMm: 10 }));
   expect(events).toEqual([]);
 });
 
 test('sends a flick that lifts within 150 ms', () => {
-  const { feed, getSummary } = landTwoFingers();
-  feed(createPair(90, { downMm: 10 }, 'pointerUp'));
+  const { feedBatches, getSummary } = landTwoFingers();
+  feedBatches(createPair(90, { downMm: 10 }, 'pointerUp'));
   expect(getSummary()).toEqual(['scroll begin', 'scroll move', 'scroll end']);
 });
 
 test('does not click for a two-finger tap', () => {
-  const { feed, events } = landTwoFingers();
-  feed(createPair(90, {}, 'pointerUp'), finger('up', 100, getOffsetPosition(-10)));
+  const { feedBatches, events } = landTwoFingers();
+  feedBatches(createPair(90, {}, 'pointerUp'), finger('up', 100, getOffsetPosition(-10)));
   expect(events).toEqual([]);
 });
 
 test('ignores the finger that stays down after a scroll', () => {
-  const { feed, getSummary } = landTwoFingers();
-  feed(createPair(200, { downMm: 10 }, 'pointerUp'), finger('move', 500), finger('up', 600));
+  const { feedBatches, getSummary } = landTwoFingers();
+  feedBatches(createPair(200, { downMm: 10 }, 'pointerUp'), finger('move', 500), finger('up', 600));
   expect(getSummary()).toEqual(['scroll begin', 'scroll move', 'scroll end']);
 });
 
 test('cancels a scroll when a third finger lands', () => {
-  const { feed, getSummary } = landTwoFingers();
-  feed(
+  const { feedBatches, getSummary } = landTwoFingers();
+  feedBatches(
     createPair(200, { downMm: 10 }),
     finger('pointerDown', 400, { pointerId: 2 }),
     createPair(700, { downMm: 30 }),
@@ -117,8 +117,8 @@ test('cancels a scroll when a third finger lands', () => {
 });
 
 test('cancels a drag and scrolls when a second finger joins it', () => {
-  const { feed, getSummary } = createPipelineHarness();
-  feed(finger('down', 0), finger('move', 200, getOffsetPosition(-10)));
-  feed(createPair(300, {}, 'pointerDown'), createPair(500, { downMm: 10 }));
+  const { feedBatches, getSummary } = createPipelineHarness();
+  feedBatches(finger('down', 0), finger('move', 200, getOffsetPosition(-10)));
+  feedBatches(createPair(300, {}, 'pointerDown'), createPair(500, { downMm: 10 }));
   expect(getSummary().slice(-3)).toEqual(['touch cancel', 'scroll begin', 'scroll move']);
 });

@@ -24,7 +24,10 @@ export async function createPen(page: Page) {
   const session = await page.context().newCDPSession(page);
   let button: 'none' | 'left' | 'right' = 'none';
 
-  function dispatch(type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', point: PenPoint) {
+  function dispatchPenEvent(
+    type: 'mousePressed' | 'mouseMoved' | 'mouseReleased',
+    point: PenPoint,
+  ) {
     const { x, y, pressure = 0.5, tiltX = 0, tiltY = 0 } = point;
     const isInContact = button !== 'none' && type !== 'mouseReleased';
     return session.send('Input.dispatchMouseEvent', {
@@ -43,13 +46,13 @@ export async function createPen(page: Page) {
 
   const pen = {
     /** Hovers, or draws while the pen is down. */
-    moveTo: (point: PenPoint) => dispatch('mouseMoved', point),
+    moveTo: (point: PenPoint) => dispatchPenEvent('mouseMoved', point),
     async pressAt(point: PenPoint, { isSideButtonHeld = false } = {}) {
       button = isSideButtonHeld ? 'right' : 'left';
-      await dispatch('mousePressed', point);
+      await dispatchPenEvent('mousePressed', point);
     },
     async liftAt(point: PenPoint) {
-      await dispatch('mouseReleased', point);
+      await dispatchPenEvent('mouseReleased', point);
       button = 'none';
     },
     async drawStroke(points: PenPoint[]) {
@@ -58,7 +61,7 @@ export async function createPen(page: Page) {
       await pen.liftAt(points.at(-1)!);
     },
     /** Takes the pen out of hover range. */
-    leaveRange: () => dispatch('mouseMoved', { x: -1, y: -1 }),
+    leaveRange: () => dispatchPenEvent('mouseMoved', { x: -1, y: -1 }),
   };
   return pen;
 }
@@ -67,7 +70,7 @@ export async function createPen(page: Page) {
 export async function createTouchscreen(page: Page) {
   const session = await page.context().newCDPSession(page);
 
-  function dispatch(
+  function dispatchTouchEvent(
     type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
     points: TouchPoint[],
     timestamp?: number,
@@ -81,16 +84,16 @@ export async function createTouchscreen(page: Page) {
 
   return {
     /** A finger is identified by its index in `points`, which lists every finger that is down. */
-    pressAt: (points: TouchPoint[]) => dispatch('touchStart', points),
-    moveTo: (points: TouchPoint[]) => dispatch('touchMove', points),
-    liftAll: () => dispatch('touchEnd', []),
-    cancelAll: () => dispatch('touchCancel', []),
+    pressAt: (points: TouchPoint[]) => dispatchTouchEvent('touchStart', points),
+    moveTo: (points: TouchPoint[]) => dispatchTouchEvent('touchMove', points),
+    liftAll: () => dispatchTouchEvent('touchEnd', []),
+    cancelAll: () => dispatchTouchEvent('touchCancel', []),
     /** Sends both events at once with one timestamp, so that load cannot make it a long press. */
     async tapAt(...points: TouchPoint[]) {
       const timestamp = Date.now() / 1000;
       await Promise.all([
-        dispatch('touchStart', points, timestamp),
-        dispatch('touchEnd', [], timestamp),
+        dispatchTouchEvent('touchStart', points, timestamp),
+        dispatchTouchEvent('touchEnd', [], timestamp),
       ]);
     },
   };

@@ -11,11 +11,11 @@ const STROKE_POINT_COUNT = 90;
 /** Each shape maps 0–1 to a point in the unit square, with the pen's pressure there. */
 function traceLoops(progress: number) {
   const angleRad = progress * 6 * Math.PI;
-  const swell = Math.sin(progress * Math.PI);
+  const envelope = Math.sin(progress * Math.PI);
   return {
     x: 0.14 + 0.72 * progress + 0.11 * Math.sin(angleRad),
-    y: 0.38 - 0.15 * swell * Math.cos(angleRad),
-    pressure: swell * (0.5 + 0.45 * Math.sin(angleRad)),
+    y: 0.38 - 0.15 * envelope * Math.cos(angleRad),
+    pressure: envelope * (0.5 + 0.45 * Math.sin(angleRad)),
   };
 }
 
@@ -79,10 +79,10 @@ async function hoverOverSketch(page: Page) {
   await waitForPicture(page);
   const point = await mapPictureToPage(page, getPointInRect(desktopLayout.sketchPaper, 0.5, 0.2));
   const pen = await createPen(page);
-  let tremorDp = 0.5;
+  let jitterDp = 0.5;
   repeatUntilClosed(page, () => {
-    tremorDp = -tremorDp;
-    return pen.moveTo({ x: point.x + tremorDp, y: point.y, tiltX: 35, tiltY: 30 });
+    jitterDp = -jitterDp;
+    return pen.moveTo({ x: point.x + jitterDp, y: point.y, tiltX: 35, tiltY: 30 });
   });
   await page.waitForFunction(() => window.sparepaneDev!.desktop!.pointer !== null);
 }

@@ -33,6 +33,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -13,8 +13,9 @@ export interface BundledFile {
 /** Returns the source files of the exported Android bundle, from its source map. */
 export function readBundledFiles(): BundledFile[] {
   const [mapPath] = existsSync(EXPORT_DIRECTORY) ? listFiles(EXPORT_DIRECTORY, /\.hbc\.map$/) : [];
-  if (!mapPath)
+  if (!mapPath) {
     throw new Error(`${EXPORT_DIRECTORY} has no source map: run npm run export:android`);
+  }
   const sourceMap: { sources: string[]; sourcesContent: string[] } = JSON.parse(
     readFileSync(mapPath, 'utf8'),
   );

@@ -85,8 +85,9 @@ export function createFakeLan(): FakeLan {
             attachment.isReachable &&
             isPassingTraffic(attachment),
         );
-        if (!signal.aborted && candidates.length === 0 && address !== USB_ATTACHMENT.address)
+        if (!signal.aborted && candidates.length === 0 && address !== USB_ATTACHMENT.address) {
           return;
+        }
         unsubscribe();
         signal.removeEventListener('abort', attemptConnect);
         const listener = candidates.find((attachment) => attachment.port === port);

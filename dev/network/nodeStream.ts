@@ -19,8 +19,9 @@ export function wrapNodeSocket(socket: Socket): ByteStream {
   socket.setNoDelay(true);
   socket.on('data', (chunk) => {
     // A plain Uint8Array, as on the tablet: Buffer overrides `slice` to share memory.
-    if (!isClosed)
+    if (!isClosed) {
       emitter.emit('data', new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length));
+    }
   });
   socket.on('end', handlePeerClose).on('error', handlePeerClose).on('close', handlePeerClose);
 

@@ -22,9 +22,9 @@ export function useHoverPose(source: InputEventSource): SharedValue<HoverPose | 
       const event = events.findLast(({ type }) => type === 'pen');
       if (!event) return;
       const { phase, x, y, toolType } = event;
-      if (phase === 'hover')
+      if (phase === 'hover') {
         pose.set({ x, y, isEraser: toolType === 'eraser', ...computeLean(event) });
-      else if (isShown) pose.set(null);
+      } else if (isShown) pose.set(null);
       isShown = phase === 'hover';
     });
   }, [source, pose]);

@@ -22,10 +22,12 @@ let app;
 beforeEach(async () => {
   const simulation = await startSimulation();
   simulation.fakeBilling.setOffline(true);
-  for (const [key, text] of Object.entries(FORMAT_1_RECORDS))
+  for (const [key, text] of Object.entries(FORMAT_1_RECORDS)) {
     simulation.fakeStorage.entries.set(key, text);
-  for (const [alias, secret] of Object.entries(FORMAT_1_SECRETS))
+  }
+  for (const [alias, secret] of Object.entries(FORMAT_1_SECRETS)) {
     simulation.fakeKeyStore.entries.set(alias, secret);
+  }
   app = await launchStores(simulation);
 });
 

@@ -48,8 +48,9 @@ export class MouseTracker {
     if (!isOnPicture(sample, this.context.settings)) return this.release();
     if (buttonState & MotionButton.secondary) return this.press.begin(sample, 'secondary');
     // A trackpad tap can report no button. The middle, Back and Forward buttons have no wire value.
-    if (buttonState === 0 || buttonState & MotionButton.primary)
+    if (buttonState === 0 || buttonState & MotionButton.primary) {
       this.press.begin(sample, 'primary');
+    }
   }
 
   private handleHover(sample: RawPointerSample): void {

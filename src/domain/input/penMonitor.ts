@@ -43,8 +43,9 @@ export class PenMonitor {
   getReading(): PenReading {
     const { lastEvent, sampleRateHz } = this;
     const state = lastEvent ? getPenState(lastEvent) : 'away';
-    if (!lastEvent || state === 'away')
+    if (!lastEvent || state === 'away') {
       return { state, pressure: null, leanDeg: null, sampleRateHz };
+    }
     return {
       state,
       pressure: state === 'hovering' ? null : lastEvent.pressure,

@@ -18,8 +18,9 @@ export class FrameAssembler {
       throw createViolation(`frameStart interrupts frame ${this.partialFrame.frameId}`);
     }
     const { frameId, captureTimeUs, isKeyFrame, byteCount, fragment } = start;
-    if (fragment.length === byteCount)
+    if (fragment.length === byteCount) {
       return { frameId, captureTimeUs, isKeyFrame, data: fragment };
+    }
     this.partialFrame = { frameId, captureTimeUs, isKeyFrame, data: new Uint8Array(byteCount) };
     this.filledByteCount = 0;
     return this.continueFrame(fragment);

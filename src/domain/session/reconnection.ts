@@ -119,8 +119,9 @@ export function startReconnection(
   for (const timeMs of REDIAL_TIMES_MS) triggers.addTimeout(startDial, timeMs);
   // Nothing announces a restored cable, so USB polls as often as discovery would query.
   if (isUsb) triggers.addInterval(startDial, QUERY_INTERVAL_MS);
-  else
+  else {
     triggers.add(browser.on('networkChanged', startDial), browser.on('hostSeen', handleHostSeen));
+  }
   if (!options.isThrottled) startDial();
 
   return { stop };

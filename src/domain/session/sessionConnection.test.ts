@@ -13,8 +13,9 @@ async function launchAttached(...attachments) {
   const simulation = await startSimulation();
   await seedPairing(simulation, simulation.fakeHost, { autoConnect: false });
   simulation.fakeLan.detachHost(simulation.fakeHost);
-  for (const attachment of attachments)
+  for (const attachment of attachments) {
     simulation.fakeLan.attachHost(simulation.fakeHost, attachment);
+  }
   return launchStores(simulation);
 }
 

@@ -112,9 +112,9 @@ export function startStreamSession(
 
   function handleClosure({ code }: LinkFailure, silenceMs: number): void {
     closeLink();
-    if (code === 'connectionLost' || code === 'cancelled')
+    if (code === 'connectionLost' || code === 'cancelled') {
       reconnect(SILENCE_TIMEOUT_MS - silenceMs);
-    else fail(code);
+    } else fail(code);
   }
 
   function handleReconnected(newLink: HostLink, host: AuthenticatedHost): void {

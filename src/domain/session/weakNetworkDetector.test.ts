@@ -4,8 +4,9 @@ import { createWeakNetworkDetector } from './weakNetworkDetector';
 /** Samples `latencyMs` from the start of `durationMs` to its end, and returns the last result. */
 function holdLatency(detect, latencyMs, durationMs) {
   let isWeak;
-  for (let timeMs = 0; timeMs <= durationMs; timeMs += STATISTICS_INTERVAL_MS)
+  for (let timeMs = 0; timeMs <= durationMs; timeMs += STATISTICS_INTERVAL_MS) {
     isWeak = detect(latencyMs);
+  }
   return isWeak;
 }
 

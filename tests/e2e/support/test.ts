@@ -7,8 +7,9 @@ export const test = baseTest.extend<{ hasExpectedErrors: boolean }>({
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error')
+      if (message.type() === 'error') {
         errorMessages.push(`${message.text()} (${message.location().url})`);
+      }
     });
     // A development server would reload the page whenever a file is saved.
     if (process.env.PREVIEW_URL) await page.routeWebSocket(/\/(hot|message)/, () => {});

@@ -6,7 +6,7 @@ export interface DisplayMetrics {
   heightPx: number;
   /** The logical density: 160 means one pixel per dp. */
   densityDpi: number;
-  /** The physical density (`xdpi`), for distances in millimetres. */
+  /** The physical density (`xdpi`), for distances in millimeters. */
   physicalDpi: number;
   refreshRateHz: number;
 }

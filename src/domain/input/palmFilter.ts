@@ -74,7 +74,7 @@ export class PalmFilter {
   }
 
   private isOversized({ touchMajorPx }: RawPointerSample): boolean {
-    // Tenths of a millimetre: the rounding of `touchMajorPx` must not push 30 mm over the limit.
+    // Tenths of a millimeter: the rounding of `touchMajorPx` must not push 30 mm over the limit.
     const sizeMm = Math.round((touchMajorPx / this.context.settings.pixelsPerMm) * 10) / 10;
     return sizeMm > MAX_FINGER_SIZE_MM;
   }

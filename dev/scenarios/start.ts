@@ -1,3 +1,5 @@
+import { seedPairing } from '../seedStorage';
+
 import { pairedScenario } from './pairing';
 import type { Scenario } from './types';
 
@@ -15,8 +17,10 @@ export const startScenarios = {
       entries.set(key, JSON.stringify({ ...JSON.parse(text), formatVersion: 2 }));
     }
   },
-  crash: ({ services }) => {
-    services.getLocale = () => {
+  crash: async (simulation) => {
+    // The row of a paired Mac formats a date.
+    await seedPairing(simulation, simulation.fakeHost, { autoConnect: false });
+    simulation.services.getLocale = () => {
       throw new Error('getLocale throws in the crash scenario');
     };
   },

@@ -12,10 +12,10 @@ interface DateFormat {
 /** Formats dates in the device's locale and time zone. */
 export function useDateFormat(): DateFormat {
   const { t } = useTranslation();
-  const locale = useServices().getLocale();
+  const services = useServices();
 
   function formatDate(epochMs: number): string {
-    return new Date(epochMs).toLocaleDateString(locale, {
+    return new Date(epochMs).toLocaleDateString(services.getLocale(), {
       year: 'numeric',
       month: 'long',
       day: 'numeric',
@@ -23,6 +23,7 @@ export function useDateFormat(): DateFormat {
   }
 
   function formatLastConnected(epochMs: number): string {
+    const locale = services.getLocale();
     const date = new Date(epochMs);
     const today = new Date();
     const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 
 import { createEmitter } from '@/domain/events';
+import { toPlainBytes } from '@/domain/protocol/bytes';
 import type { ByteStream, ByteStreamEvents, DialStream } from '@/domain/protocol/byteStream';
 
 /** Wraps a connected socket. Attach listeners before returning to the event loop. */
@@ -20,7 +21,7 @@ export function wrapNodeSocket(socket: Socket): ByteStream {
   socket.on('data', (chunk) => {
     // A plain Uint8Array, as on the tablet: Buffer overrides `slice` to share memory.
     if (!isClosed) {
-      emitter.emit('data', new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length));
+      emitter.emit('data', toPlainBytes(chunk));
     }
   });
   socket.on('end', handlePeerClose).on('error', handlePeerClose).on('close', handlePeerClose);

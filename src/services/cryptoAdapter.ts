@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
 
-import { concatBytes } from '@/domain/protocol/bytes';
+import { concatBytes, toPlainBytes } from '@/domain/protocol/bytes';
 import { KEY_BYTE_COUNT, TAG_BYTE_COUNT } from '@/domain/protocol/constants';
 import type { CryptoPrimitives } from '@/domain/protocol/cryptoPrimitives';
 
@@ -41,11 +41,6 @@ interface NodeStyleCrypto<KeyObject> {
     key: Uint8Array,
     nonce: Uint8Array,
   ): GcmCipher & { setAuthTag(tag: Uint8Array): unknown };
-}
-
-/** Drops the `Buffer` prototype, whose methods differ between Node and Hermes, without a copy. */
-function toPlainBytes(buffer: Uint8Array): Uint8Array {
-  return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
 }
 
 function computeDigest(digest: Digest, data: Uint8Array): Uint8Array {

@@ -2,6 +2,7 @@ import { fromByteArray } from 'react-native-quick-base64';
 import type TcpSocket from 'react-native-tcp-socket';
 
 import { createEmitter, type Unsubscribe } from '@/domain/events';
+import { toPlainBytes } from '@/domain/protocol/bytes';
 import type { ByteStream, ByteStreamEvents } from '@/domain/protocol/byteStream';
 
 /**
@@ -58,8 +59,7 @@ export class TcpStream implements ByteStream {
   }
 
   private handleData(buffer: Uint8Array): void {
-    // A Buffer's `slice` and `subarray` differ from a Uint8Array's, which the domain expects.
-    const bytes = new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
+    const bytes = toPlainBytes(buffer);
     this.deliver(() => this.emitter.emit('data', bytes));
   }
 

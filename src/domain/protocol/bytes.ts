@@ -13,3 +13,8 @@ export function concatBytes(...parts: Uint8Array[]): Uint8Array {
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
+
+/** Drops the `Buffer` prototype, whose methods differ between Node and Hermes, without a copy. */
+export function toPlainBytes(buffer: Uint8Array): Uint8Array {
+  return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.byteLength);
+}

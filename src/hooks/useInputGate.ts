@@ -2,6 +2,7 @@ import { useLayoutEffect, useState } from 'react';
 
 import { InputGate } from '@/domain/input/inputGate';
 import { EMPTY_RECT, type Rect, type Size } from '@/domain/input/pictureMapping';
+import { createSubscriptions } from '@/domain/subscriptions';
 import { useStores } from '@/providers/StoresProvider';
 
 import { usePipelineSettings } from './usePipelineSettings';
@@ -40,12 +41,12 @@ export function useInputGate(options: InputGateOptions): InputGate {
       });
     }
     updateConditions();
-    const subscriptions = [
+    const subscriptions = createSubscriptions(
       entitlement.subscribe(updateConditions),
       session.subscribe(updateConditions),
       sessionController.on('inputInterrupted', () => gate.pipeline.release()),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    );
+    return subscriptions.clear;
   }, [gate, entitlement, session, sessionController, isInputSwitchOn, isCovered]);
 
   useLayoutEffect(() => gate.on('overlayGesture', onOverlayGesture), [gate, onOverlayGesture]);

@@ -2,6 +2,7 @@ import { useLayoutEffect } from 'react';
 
 import type { InputPipeline } from '@/domain/input/inputPipeline';
 import { type Rect, scaleRect } from '@/domain/input/pictureMapping';
+import { createSubscriptions } from '@/domain/subscriptions';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStores } from '@/providers/StoresProvider';
 
@@ -38,11 +39,11 @@ export function usePipelineSettings(
       });
     }
     updateSettings();
-    const subscriptions = [
+    const subscriptions = createSubscriptions(
       preferences.subscribe(updateSettings),
       device.on('displayChanged', updateSettings),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    );
+    return subscriptions.clear;
   }, [pipeline, device, preferences, viewWidthDp, pictureRectDp, isHoverForced]);
 
   useLayoutEffect(() => () => pipeline.release(), [pipeline]);

@@ -3,6 +3,7 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { InputEventSource } from '@/domain/input/inputEvent';
 import { StrokeTrail, type TrailPoint } from '@/domain/input/strokeTrail';
+import { createSubscriptions } from '@/domain/subscriptions';
 import { useServices } from '@/providers/ServicesProvider';
 import { useStores } from '@/providers/StoresProvider';
 
@@ -22,15 +23,15 @@ export function useStrokeTrail(source: InputEventSource): SharedValue<TrailPoint
       trailPoints.set(points);
       if (points.length > 0) frameRequest.schedule();
     });
-    const subscriptions = [
+    const subscriptions = createSubscriptions(
       source.on('events', (events) => {
         trail.addEvents(events, performance.now());
         if (!trail.isEmpty) frameRequest.schedule();
       }),
       videoDecoder.on('frameDecoded', () => trail.recordDecodedFrame(performance.now())),
-    ];
+    );
     return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      subscriptions.clear();
       frameRequest.cancel();
     };
   }, [source, videoDecoder, session, trailPoints]);

@@ -1,6 +1,7 @@
 import type { DeviceStatus } from '../device/types';
 import type { LocalNetwork } from '../discovery/types';
 import type { Unsubscribe } from '../events';
+import { createSubscriptions } from '../subscriptions';
 
 import type { BillingService } from './types';
 
@@ -15,12 +16,12 @@ export function subscribeToStoreTriggers(
   { billing, device, network }: TriggerSources,
   listener: () => void,
 ): Unsubscribe {
-  const subscriptions = [
+  const subscriptions = createSubscriptions(
     billing.on('storeUpdated', listener),
     network.on('changed', listener),
     device.on('foregroundChanged', (isForeground) => {
       if (isForeground) listener();
     }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  );
+  return subscriptions.clear;
 }

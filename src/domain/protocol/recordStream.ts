@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../events';
+import { createSubscriptions, type Subscriptions } from '../subscriptions';
 
 import type { ByteStream } from './byteStream';
 import { LinkError } from './linkError';
@@ -18,7 +18,7 @@ interface RecordHandler {
 /** A connection as a sequence of records, for either peer. */
 export class RecordStream {
   private isClosed = false;
-  private readonly unsubscribes: Unsubscribe[];
+  private readonly subscriptions: Subscriptions;
   private readonly parser = new RecordParser({
     onPreamble: (protocolVersion) => this.handler.onPreamble?.(protocolVersion),
     onRecord: (body) => {
@@ -30,12 +30,12 @@ export class RecordStream {
     private readonly stream: ByteStream,
     private handler: RecordHandler,
   ) {
-    this.unsubscribes = [
+    this.subscriptions = createSubscriptions(
       stream.on('data', (chunk) => this.receiveChunk(chunk)),
       stream.on('close', () =>
         this.fail({ code: 'connectionLost', detail: 'the peer closed the stream' }),
       ),
-    ];
+    );
   }
 
   get pendingByteCount(): number {
@@ -54,7 +54,7 @@ export class RecordStream {
   close(finalRecordBody?: Uint8Array): void {
     if (this.isClosed) return;
     this.isClosed = true;
-    for (const unsubscribe of this.unsubscribes) unsubscribe();
+    this.subscriptions.clear();
     this.stream.close(finalRecordBody && encodeRecord(finalRecordBody));
   }
 

@@ -1,8 +1,8 @@
 import { isFolded } from '../device/fold';
 import type { DeviceStatus } from '../device/types';
 import { createEmitter, type Subscribable, type Unsubscribe } from '../events';
+import { createSubscriptions } from '../subscriptions';
 
-import { createSubscriptions } from './subscriptions';
 import type { HostListScreen } from './types';
 
 interface AppVisibilityEvents {

@@ -1,6 +1,7 @@
+import { createSubscriptions } from '../subscriptions';
+
 import { type HostDial, isTransientError } from './hostDial';
 import type { DialListener, Phase } from './phase';
-import { createSubscriptions } from './subscriptions';
 import type { SessionErrorCode } from './types';
 
 interface AttemptListener extends DialListener {

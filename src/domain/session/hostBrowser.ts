@@ -7,8 +7,7 @@ import type {
   PermissionStatus,
 } from '../discovery/types';
 import { createEmitter, type Subscribable } from '../events';
-
-import { createSubscriptions } from './subscriptions';
+import { createSubscriptions } from '../subscriptions';
 
 /** About one screen of rows. Changes to a longer list are reported in batches. */
 const MAX_UNBATCHED_HOST_COUNT = 8;

@@ -1,10 +1,10 @@
 import { QUERY_INTERVAL_MS } from '../discovery/constants';
 import type { Endpoint } from '../protocol/byteStream';
+import { createSubscriptions, type Subscriptions } from '../subscriptions';
 
 import type { HostBrowser } from './hostBrowser';
 import { getEndpoints, type HostDial, isTransientError } from './hostDial';
 import type { CloseReason, DialListener, Phase } from './phase';
-import { createSubscriptions, type Subscriptions } from './subscriptions';
 
 /** From the first dial: intervals of 1, 2 and 4 s. */
 const REDIAL_TIMES_MS = [1000, 3000, 7000];

@@ -2,6 +2,7 @@ import type { DeviceStatus } from '../device/types';
 import type { DiscoveredHost } from '../discovery/types';
 import { createEmitter } from '../events';
 import { PROTOCOL_VERSION } from '../protocol/constants';
+import { createSubscriptions } from '../subscriptions';
 
 import { createAppVisibility } from './appVisibility';
 import { createAutoConnectPolicy } from './autoConnectPolicy';
@@ -11,7 +12,6 @@ import { findNameClash } from './nameClash';
 import type { CloseReason } from './phase';
 import { createSessionConnection, type SessionConnection } from './sessionConnection';
 import { describeDiscoveredHost, type SessionContext } from './sessionContext';
-import { createSubscriptions } from './subscriptions';
 import type {
   Session,
   SessionController,

@@ -2,6 +2,7 @@ import type { InputEvent } from '../input/inputEvent';
 import type { Endpoint } from '../protocol/byteStream';
 import { SILENCE_TIMEOUT_MS } from '../protocol/constants';
 import type { AuthenticatedHost, HostLink, LinkFailure } from '../protocol/types';
+import { createSubscriptions } from '../subscriptions';
 import type { StreamConfig } from '../video/types';
 
 import { PAIRING_CODE_DURATION_MS } from './constants';
@@ -10,7 +11,6 @@ import type { CloseReason, DialListener, Phase } from './phase';
 import { startReconnection } from './reconnection';
 import { describeHost, type SessionContext } from './sessionContext';
 import { createStatisticsSampler } from './statisticsSampler';
-import { createSubscriptions } from './subscriptions';
 import type { ActiveSession, ActiveStream, SessionErrorCode, StreamStatistics } from './types';
 
 /** A host that keeps dropping the link as soon as it accepts would otherwise cause a busy loop. */

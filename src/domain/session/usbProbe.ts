@@ -1,8 +1,8 @@
 import type { AuthenticatedHost } from '../protocol/types';
+import { createSubscriptions } from '../subscriptions';
 
 import type { HostDial } from './hostDial';
 import type { Phase } from './phase';
-import { createSubscriptions } from './subscriptions';
 
 interface UsbProbeListener {
   /** Hands over the open link, whose host has yet to answer `hello`. */

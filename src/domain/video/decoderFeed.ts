@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../events';
 import type { HostLink } from '../protocol/types';
+import { createSubscriptions, type Subscriptions } from '../subscriptions';
 
 import { DecodeQueue } from './decodeQueue';
 import { KeyFrameRequester } from './keyFrameRequester';
@@ -20,7 +20,7 @@ interface FeedListener {
 export class DecoderFeed {
   private readonly queue: DecodeQueue;
   private readonly requester: KeyFrameRequester;
-  private readonly unsubscribes: Unsubscribe[];
+  private readonly subscriptions: Subscriptions;
   /** Null before the first `streamConfig`, and after the decoder proved unable to play it. */
   private config: StreamConfig | null = null;
   private isAwaitingKeyFrame = true;
@@ -33,18 +33,18 @@ export class DecoderFeed {
   ) {
     this.queue = new DecodeQueue((frame, outcome) => link.acknowledgeFrame(frame, outcome));
     this.requester = new KeyFrameRequester(() => link.requestKeyFrame());
-    this.unsubscribes = [
+    this.subscriptions = createSubscriptions(
       link.on('streamConfig', (config) => this.applyConfig(config)),
       link.on('videoFrame', (frame) => this.receiveFrame(frame)),
       decoder.on('frameDecoded', (frameId) => this.completeFrame(frameId)),
       decoder.on('surfaceChanged', () => this.restartAtKeyFrame()),
       decoder.on('decodeFailed', (detail) => this.handleFailure(detail)),
       decoder.on('configRejected', (detail) => this.reportUnsupported(detail)),
-    ];
+    );
   }
 
   stop(): void {
-    for (const unsubscribe of this.unsubscribes) unsubscribe();
+    this.subscriptions.clear();
     this.queue.stop();
     this.requester.stop();
   }

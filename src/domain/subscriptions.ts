@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../events';
+import type { Unsubscribe } from './events';
 
 /** Listeners and timers that end together. */
 export interface Subscriptions {
@@ -9,8 +9,8 @@ export interface Subscriptions {
   clear(): void;
 }
 
-export function createSubscriptions(): Subscriptions {
-  const active: Unsubscribe[] = [];
+export function createSubscriptions(...initialUnsubscribes: Unsubscribe[]): Subscriptions {
+  const active = initialUnsubscribes;
   return {
     add: (...unsubscribes) => active.push(...unsubscribes),
     addTimeout(callback, delayMs) {
